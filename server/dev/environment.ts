@@ -1,0 +1,8 @@
+import type { Environment } from '../src/config';
+
+/** Settings shared by the development server and the tests. */
+export const DEV_ENVIRONMENT = {
+  TOKEN_SECRET: 'development-only-secret-0123456789abcdef',
+  // Every local client has the same address.
+  ADDRESS_RATE_LIMIT_FACTOR: '10000',
+} satisfies Environment;

@@ -1,0 +1,31 @@
+import compression from 'compression';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import type { Dependencies } from './dependencies';
+import { ApiError } from './http/api-error';
+import { createErrorHandler } from './http/problem';
+import { createRequestLogger } from './http/request-logger';
+import { createRouter } from './http/router';
+import { ROUTES } from './routes';
+
+export function createApp(dependencies: Dependencies): Express {
+  const { config, logger } = dependencies;
+  const app = express();
+  app.set('trust proxy', config.trustedProxyCount);
+  // JSON responses are `no-store`, so hashing their bodies would be wasted work.
+  app.set('etag', false);
+  app.use(createRequestLogger(logger));
+  app.use(
+    helmet({
+      // The TLS proxy redirects to https; on plain http this directive breaks the reset form.
+      contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+    }),
+  );
+  app.use(compression());
+  app.use(createRouter(ROUTES, dependencies));
+  app.use(({ method, path }) => {
+    throw new ApiError(404, 'route_not_found', `no route matches ${method} ${path}`);
+  });
+  app.use(createErrorHandler(logger));
+  return app;
+}

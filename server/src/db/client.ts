@@ -1,0 +1,35 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+export type Database = NodePgDatabase;
+export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+export type Executor = Database | Transaction;
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export function createPool(databaseUrl: string, poolSize: number, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  // An `error` event without a listener ends the process, on the pool and on a checked-out client.
+  pool.on('error', (error) => logger.debug({ err: error }, 'idle database connection removed'));
+  pool.on('connect', (client) => {
+    client.on('error', (error) => logger.warn({ err: error }, 'database connection lost'));
+  });
+  return pool;
+}
+
+export function createDatabase(client: pg.Pool | pg.PoolClient): Database {
+  return drizzle({ client, casing: 'snake_case' });
+}
+
+/** For a statement that always returns a row, such as `INSERT … RETURNING`. */
+export function getFirstRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined) throw new Error('expected at least 1 row, received 0');
+  return row;
+}

@@ -1,0 +1,75 @@
+import { createHash } from 'node:crypto';
+import ipaddr from 'ipaddr.js';
+import type pg from 'pg';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { ApiError } from './api-error';
+
+export interface RateLimit {
+  name: string;
+  maxAttemptCount: number;
+  windowSec: number;
+  /** The key is `request.ip`, and `ADDRESS_RATE_LIMIT_FACTOR` multiplies the limit. */
+  isPerAddress?: boolean;
+  /** Defaults to `rate_limited`. */
+  errorCode?: string;
+}
+
+/** Uses its own pooled connection and the system time: call it outside a transaction. */
+export interface RateLimiter {
+  /** Counts an attempt and returns how many remain; throws 429 when none was left. */
+  consumeAttempt(limit: RateLimit, key: string | undefined): Promise<number>;
+  refundAttempt(limit: RateLimit, key: string | undefined): Promise<void>;
+  blockKey(limit: RateLimit, key: string | undefined, durationSec: number): Promise<void>;
+  resetKey(limit: RateLimit, key: string | undefined): Promise<void>;
+}
+
+/** One IPv6 subscriber controls a whole /64 network. */
+function getNetworkKey(address: string): string {
+  if (!ipaddr.isValid(address)) return address;
+  const parsedAddress = ipaddr.process(address);
+  return parsedAddress.toByteArray().slice(0, 8).join('.');
+}
+
+/** Hashed, so that the table holds no email or client address. */
+function getStorageKey({ isPerAddress }: RateLimit, key = ''): string {
+  return createHash('sha256')
+    .update(isPerAddress ? getNetworkKey(key) : key)
+    .digest('base64url');
+}
+
+export function createRateLimiter(pool: pg.Pool, addressFactor: number): RateLimiter {
+  function createStore(limit: RateLimit): RateLimiterPostgres {
+    return new RateLimiterPostgres({
+      storeClient: pool,
+      storeType: 'pool',
+      tableName: 'rate_limits',
+      tableCreated: true,
+      clearExpiredByTimeout: false,
+      keyPrefix: limit.name,
+      points: limit.maxAttemptCount * (limit.isPerAddress ? addressFactor : 1),
+      duration: limit.windowSec,
+    });
+  }
+
+  return {
+    async consumeAttempt(limit, key) {
+      try {
+        return (await createStore(limit).consume(getStorageKey(limit, key))).remainingPoints;
+      } catch (rejection) {
+        if (!(rejection instanceof RateLimiterRes)) throw rejection;
+        const retryAfterSec = Math.max(Math.ceil(rejection.msBeforeNext / 1000), 1);
+        const message = `rate limit ${limit.name} exceeded; retry in ${retryAfterSec} s`;
+        throw new ApiError(429, limit.errorCode ?? 'rate_limited', message, retryAfterSec);
+      }
+    },
+    async refundAttempt(limit, key) {
+      await createStore(limit).reward(getStorageKey(limit, key));
+    },
+    async blockKey(limit, key, durationSec) {
+      await createStore(limit).block(getStorageKey(limit, key), durationSec);
+    },
+    async resetKey(limit, key) {
+      await createStore(limit).delete(getStorageKey(limit, key));
+    },
+  };
+}

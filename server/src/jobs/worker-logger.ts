@@ -1,0 +1,11 @@
+import { Logger as WorkerLogger } from 'graphile-worker';
+import type { Logger } from 'pino';
+
+/** Drops graphile-worker's metadata, which contains job payloads. */
+export function createWorkerLogger(logger: Logger): WorkerLogger {
+  return new WorkerLogger(() => (level: string, message) => {
+    if (level === 'error') logger.error(message);
+    else if (level === 'warning') logger.warn(message);
+    else logger.debug(message);
+  });
+}

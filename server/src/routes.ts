@@ -1,0 +1,4 @@
+import type { Route } from './http/route';
+import { healthRoutes } from './modules/health/routes';
+
+export const ROUTES: readonly Route[] = [...healthRoutes];

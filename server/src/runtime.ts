@@ -1,0 +1,44 @@
+import { setMaxListeners } from 'node:events';
+import { mkdir } from 'node:fs/promises';
+import { createDatabase, createPool } from './db/client';
+import { migrateDatabase } from './db/migrate';
+import type { Dependencies } from './dependencies';
+import { createRateLimiter } from './http/rate-limiter';
+import { createSmtpMailer } from './mailer';
+import { deriveKeys } from './modules/auth/secrets';
+
+/** What differs between production, development and tests. */
+export type RuntimeOptions = Pick<Dependencies, 'config' | 'clock' | 'logger' | 'purchaseVerifier'>;
+
+export interface Runtime {
+  dependencies: Dependencies;
+  /** Aborts `shutdownSignal`, which makes long polls answer. */
+  beginShutdown(): void;
+  close(): Promise<void>;
+}
+
+/** Connects to the database, applies pending migrations and creates the remaining dependencies. */
+export async function openRuntime(options: RuntimeOptions): Promise<Runtime> {
+  const { config, logger } = options;
+  await mkdir(config.mediaDirectory, { recursive: true });
+  const pool = createPool(config.databaseUrl, config.databasePoolSize, logger);
+  await migrateDatabase(pool, logger);
+
+  const shutdownController = new AbortController();
+  // Every open long poll adds a listener.
+  setMaxListeners(Infinity, shutdownController.signal);
+
+  return {
+    dependencies: {
+      ...options,
+      pool,
+      db: createDatabase(pool),
+      keys: await deriveKeys(config.tokenSecret),
+      mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
+      rateLimiter: createRateLimiter(pool, config.addressRateLimitFactor),
+      shutdownSignal: shutdownController.signal,
+    },
+    beginShutdown: () => shutdownController.abort(),
+    close: () => pool.end(),
+  };
+}
