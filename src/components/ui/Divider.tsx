@@ -1,0 +1,3 @@
+import { styled, View } from 'tamagui';
+
+export const Divider = styled(View, { height: 1, backgroundColor: '$border' });

@@ -1,0 +1,56 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { YStack } from 'tamagui';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Illustration, type IllustrationSubject } from './Illustration';
+
+export interface EmptyStateProps {
+  illustration: IllustrationSubject;
+  title: string;
+  message?: string;
+  action?: { label: string; onPress: () => void; icon?: LucideIcon };
+  /** Smaller and without vertical centring, for use inside a card. */
+  isCompact?: boolean;
+  /** Further actions. */
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  action,
+  isCompact = false,
+  children,
+}: EmptyStateProps): ReactElement {
+  return (
+    <YStack
+      flexGrow={isCompact ? 0 : 1}
+      alignItems="center"
+      justifyContent="center"
+      gap={isCompact ? '$3' : '$5'}
+      paddingHorizontal="$4"
+      paddingTop={isCompact ? '$2' : '$6'}
+      paddingBottom={isCompact ? '$2' : '$12'}
+    >
+      <Illustration subject={illustration} width={isCompact ? 120 : 184} />
+      <YStack gap="$1.5" maxWidth={300}>
+        <AppText role="heading" variant={isCompact ? 'header' : 'subtitle'} align="center">
+          {title}
+        </AppText>
+        {message !== undefined && (
+          <AppText variant="callout" color="textMuted" align="center">
+            {message}
+          </AppText>
+        )}
+      </YStack>
+      {(action || children) && (
+        <YStack gap="$2" minWidth={isCompact ? 0 : 220}>
+          {action && <Button {...action} size={isCompact ? 'small' : 'regular'} />}
+          {children}
+        </YStack>
+      )}
+    </YStack>
+  );
+}

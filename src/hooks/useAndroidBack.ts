@@ -1,0 +1,16 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While the caller is mounted, Android's back action calls `onBack` instead of navigating. */
+export function useAndroidBack(onBack: () => void): void {
+  const handleBack = useEffectEvent(onBack);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+}
