@@ -26,8 +26,10 @@ export function convertAmount(amount: string, rate: string, targetCurrency: Curr
  */
 export function toMinorUnits(amount: string, currency: CurrencyCode): bigint {
   const { decimalCount } = CURRENCIES[currency];
-  const [integerDigits = '', fractionDigits = ''] = amount.split('.');
-  return BigInt(integerDigits + fractionDigits.padEnd(decimalCount, '0').slice(0, decimalCount));
+  const pointIndex = amount.indexOf('.');
+  if (pointIndex === -1) return BigInt(amount + '0'.repeat(decimalCount));
+  const fractionDigits = amount.slice(pointIndex + 1).padEnd(decimalCount, '0');
+  return BigInt(amount.slice(0, pointIndex) + fractionDigits.slice(0, decimalCount));
 }
 
 export function fromMinorUnits(minorUnits: bigint, currency: CurrencyCode): string {
