@@ -17,6 +17,8 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   'lucide-react-native',
   'supercluster',
   'kdbush',
+  'uuid',
+  'mediabunny',
 ];
 
 function createProject(platform, roots) {

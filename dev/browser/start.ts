@@ -1,0 +1,11 @@
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+
+import { registerApp } from '@/register-app';
+
+import { createBrowserServices } from './browser-services';
+import { simulateSafeArea } from './safe-area';
+
+if (globalThis.DAYTILE_SAFE_AREA_INSETS) simulateSafeArea(globalThis.DAYTILE_SAFE_AREA_INSETS);
+
+// In the sign-in pop-up, this hands the callback URL to the opener, which closes the pop-up.
+if (maybeCompleteAuthSession().type !== 'success') createBrowserServices().then(registerApp);

@@ -1,0 +1,12 @@
+import { registerApp } from '@/register-app';
+
+import { createPhoneServices } from './phone-services';
+
+// Expo Go links no video compressor and runs no background task, but has its own Maps key.
+const services = createPhoneServices(async (videoUri) => videoUri);
+
+registerApp({
+  ...services,
+  backgroundTask: { register: async () => undefined },
+  maps: { ...services.maps, isAvailable: true },
+});
