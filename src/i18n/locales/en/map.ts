@@ -1,1 +1,20 @@
-export const map = {} as const;
+export const map = {
+  period: {
+    button: 'Period: {{period}}',
+    title: 'Period',
+    all: 'All',
+    allTime: 'All time',
+  },
+  pin: '{{category}}, {{amount}}, {{date}}',
+  cluster: '{{count}} expenses in this area',
+  spot: '{{count}} expenses here',
+  fitAll: 'Show all pins',
+  unavailable: 'The map isn’t available on this device, so your places are listed instead.',
+  empty: {
+    title: 'No locations yet',
+    message: 'Record a photo that has a location and it appears here by itself.',
+    periodMessage: 'No expense in {{period}} has a location.',
+    showAllTime: 'Show all time',
+    addExpense: 'Record an expense',
+  },
+} as const;
