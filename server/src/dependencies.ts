@@ -5,6 +5,7 @@ import type { Config } from './config';
 import type { Database } from './db/client';
 import type { RateLimiter } from './http/rate-limiter';
 import type { Mailer } from './mailer';
+import type { OidcProviders } from './modules/auth/oidc/providers';
 import type { Keys } from './modules/auth/secrets';
 import type { PurchaseVerifier } from './modules/billing/purchase-verifier';
 
@@ -16,6 +17,7 @@ export interface Dependencies {
   db: Database;
   keys: Keys;
   mailer: Mailer;
+  oidcProviders: OidcProviders;
   rateLimiter: RateLimiter;
   /** Null while no store is bound. */
   purchaseVerifier: PurchaseVerifier | null;

@@ -5,10 +5,17 @@ import { migrateDatabase } from './db/migrate';
 import type { Dependencies } from './dependencies';
 import { createRateLimiter } from './http/rate-limiter';
 import { createSmtpMailer } from './mailer';
+import type { OidcEndpointsByProvider } from './modules/auth/oidc/endpoints';
+import { createOidcProviders } from './modules/auth/oidc/providers';
 import { deriveKeys } from './modules/auth/secrets';
 
 /** What differs between production, development and tests. */
-export type RuntimeOptions = Pick<Dependencies, 'config' | 'clock' | 'logger' | 'purchaseVerifier'>;
+export interface RuntimeOptions extends Pick<
+  Dependencies,
+  'config' | 'clock' | 'logger' | 'purchaseVerifier'
+> {
+  oidcEndpoints: OidcEndpointsByProvider;
+}
 
 export interface Runtime {
   dependencies: Dependencies;
@@ -18,8 +25,9 @@ export interface Runtime {
 }
 
 /** Connects to the database, applies pending migrations and creates the remaining dependencies. */
-export async function openRuntime(options: RuntimeOptions): Promise<Runtime> {
+export async function openRuntime({ oidcEndpoints, ...options }: RuntimeOptions): Promise<Runtime> {
   const { config, logger } = options;
+  const oidcProviders = await createOidcProviders(config.providerCredentials, oidcEndpoints);
   await mkdir(config.mediaDirectory, { recursive: true });
   const pool = createPool(config.databaseUrl, config.databasePoolSize, logger);
   await migrateDatabase(pool, logger);
@@ -35,6 +43,7 @@ export async function openRuntime(options: RuntimeOptions): Promise<Runtime> {
       db: createDatabase(pool),
       keys: await deriveKeys(config.tokenSecret),
       mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
+      oidcProviders,
       rateLimiter: createRateLimiter(pool, config.addressRateLimitFactor),
       shutdownSignal: shutdownController.signal,
     },

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import type { User } from '../db/schema/users';
 import type { Dependencies } from '../dependencies';
 
+type Awaitable<Value> = Value | Promise<Value>;
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
 type OptionalObjectSchema = z.ZodObject | undefined;
 type OptionalSchema = z.ZodType | undefined;
@@ -57,7 +58,7 @@ export interface Route<
   errors?: ErrorCodesByStatus;
   handle(
     context: RouteContext<Params, Query, Headers, Body, IsPublic>,
-  ): NoInfer<Result extends z.ZodType ? Promise<z.output<Result>> : Promise<void> | void>;
+  ): NoInfer<Result extends z.ZodType ? Awaitable<z.output<Result>> : Awaitable<void>>;
 }
 
 /** One definition validates the request, types the handler and produces the OpenAPI operation. */

@@ -12,6 +12,7 @@ import { loadConfig, type Environment } from '../../src/config';
 import type { Dependencies } from '../../src/dependencies';
 import { startHttpServer } from '../../src/http/server';
 import { createLogger } from '../../src/logger';
+import { OIDC_ENDPOINTS } from '../../src/modules/auth/oidc/endpoints';
 import { openRuntime, type RuntimeOptions } from '../../src/runtime';
 import { createApiClient, type ApiClient } from './api-client';
 import { createTestClock, TEST_START_TIME, type TestClock } from './test-clock';
@@ -54,6 +55,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     clock,
     logger: options.logger ?? createLogger('error'),
     purchaseVerifier: fakePurchaseVerifier,
+    oidcEndpoints: OIDC_ENDPOINTS,
     ...options.overrides,
   });
   const { dependencies } = runtime;

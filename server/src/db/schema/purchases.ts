@@ -1,16 +1,16 @@
-import { pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { users } from './users';
 
-export const PRODUCTS = ['monthly', 'lifetime'] as const;
-
-export type Product = (typeof PRODUCTS)[number];
-
 /** Binds a store transaction to one account, so that a receipt cannot be shared. */
-export const purchases = pgTable('purchases', {
-  transactionId: text().primaryKey(),
-  userId: uuid()
-    .notNull()
-    .references(() => users.id),
-  product: text({ enum: PRODUCTS }).notNull(),
-  createdAt: timestamp({ withTimezone: true }).notNull(),
-});
+export const purchases = pgTable(
+  'purchases',
+  {
+    transactionId: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    /** Null for a lifetime purchase. */
+    expiresAt: timestamp({ withTimezone: true }),
+  },
+  (table) => [index('purchases_user_index').on(table.userId)],
+);

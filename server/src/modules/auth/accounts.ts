@@ -3,8 +3,9 @@ import { TRIAL_DAY_COUNT } from '@daytile/domain/access';
 import { REFERRAL_CODE_LENGTH } from '@daytile/domain/stamps';
 import { addHours } from 'date-fns/addHours';
 import { and, eq } from 'drizzle-orm';
-import type { Executor } from '../../db/client';
+import type { Executor, Transaction } from '../../db/client';
 import { users, type User } from '../../db/schema/users';
+import { ApiError } from '../../http/api-error';
 
 /** Omits 0, 1, I and O, which are easy to misread. */
 const REFERRAL_CODE_ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
@@ -57,4 +58,16 @@ export async function findOrCreateUser(
     .returning();
   // No row means a concurrent sign-up of this identity, or a referral code that is taken.
   return user ? { user, isCreated: true } : findOrCreateUser(executor, account, now);
+}
+
+/** Serialises changes to one account. The lock mode does not block rows that reference the user. */
+export async function lockUser(transaction: Transaction, userId: string): Promise<User> {
+  const [user] = await transaction
+    .select()
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('no key update');
+  if (!user || user.deletedAt)
+    throw new ApiError(401, 'unauthenticated', `user ${userId} has been deleted`);
+  return user;
 }

@@ -2,7 +2,7 @@ import { emailSchema, passwordSchema } from '@daytile/domain/fields';
 import { z } from 'zod';
 import { OIDC_PROVIDERS } from '../../db/schema/users';
 import { profileSchema } from '../profile/schemas';
-import { LANGUAGES } from './reset-messages';
+import { LANGUAGES } from './reset/messages';
 
 const MAX_TOKEN_LENGTH = 2048;
 

@@ -1,0 +1,30 @@
+import { systemClock } from '@daytile/domain/clock';
+import { createApp } from './app';
+import { loadConfig } from './config';
+import { startHttpServer } from './http/server';
+import { startJobRunner } from './jobs/runner';
+import { createLogger } from './logger';
+import { OIDC_ENDPOINTS } from './modules/auth/oidc/endpoints';
+import { runProgram, waitForTerminationSignal } from './process';
+import { openRuntime } from './runtime';
+
+await runProgram(async () => {
+  const config = loadConfig(process.env);
+  const logger = createLogger(config.logLevel);
+  const runtime = await openRuntime({
+    config,
+    logger,
+    clock: systemClock,
+    oidcEndpoints: OIDC_ENDPOINTS,
+    purchaseVerifier: null,
+  });
+  const jobRunner = await startJobRunner(runtime.dependencies);
+  const httpServer = await startHttpServer(createApp(runtime.dependencies), { port: config.port });
+  logger.info({ port: httpServer.port }, 'listening');
+
+  await waitForTerminationSignal();
+  logger.info('shutting down');
+  runtime.beginShutdown();
+  await Promise.all([httpServer.drain(), jobRunner.stop()]);
+  await runtime.close();
+});

@@ -1,0 +1,32 @@
+import { eq } from 'drizzle-orm';
+import { purchases } from '../../db/schema/purchases';
+import { users } from '../../db/schema/users';
+import type { Dependencies } from '../../dependencies';
+import { lockUser } from '../auth/accounts';
+import { enqueueGrantRevocation } from '../auth/oidc/revocation';
+import { revokeUserTokens } from '../auth/sessions';
+
+const ERASED_USER_FIELDS = {
+  subject: null,
+  email: null,
+  passwordHash: null,
+  encryptedProviderToken: null,
+  displayName: null,
+  timeZone: 'UTC',
+  referredBy: null,
+};
+
+export async function deleteAccount({ db, clock }: Dependencies, userId: string): Promise<void> {
+  const now = clock.getNow();
+  await db.transaction(async (transaction) => {
+    const user = await lockUser(transaction, userId);
+    await revokeUserTokens(transaction, userId);
+    // Releases the user's receipts, which a new account can then restore.
+    await transaction.delete(purchases).where(eq(purchases.userId, userId));
+    await transaction
+      .update(users)
+      .set({ ...ERASED_USER_FIELDS, deletedAt: now })
+      .where(eq(users.id, userId));
+    await enqueueGrantRevocation(transaction, user);
+  });
+}
