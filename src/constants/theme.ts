@@ -125,6 +125,7 @@ export const SHADOWS = {
 
 export const PAGE_MARGIN = 16;
 export const MIN_TARGET_SIZE = 44;
+export const TAB_BAR_HEIGHT = 56;
 
 /** How far the raised add button overlaps the bottom of a tab screen. */
 export const ADD_BUTTON_OVERLAP = 16;

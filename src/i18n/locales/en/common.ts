@@ -19,6 +19,7 @@ export const common = {
     share: 'Share',
     skip: 'Skip',
     undo: 'Undo',
+    view: 'View',
   },
   loading: 'Loading',
   errorTitle: 'Something went wrong',
@@ -49,13 +50,23 @@ export const common = {
     joinGroup: 'Join with a code',
   },
   expense: {
-    waitingToUpload: 'Waiting to upload',
+    waitingToUpload: 'Uploading soon',
     uploading: 'Uploading',
     uploadFailed: 'Upload failed',
     retryUpload: 'Retry upload',
     ratePending: 'Rate pending',
     recurring: 'Recurring',
     deleted: 'Expense deleted',
+    undoExpired: 'It’s too late to undo that',
+    coverChanged: 'Day cover changed',
+  },
+  notices: {
+    'change-reverted': 'Your change was undone. {{reason}}',
+    'creation-failed': 'Something you added couldn’t be synced.',
+    'removed-from-group': 'You’re no longer a member of {{name}}.',
+    'group-deleted': '{{name}} was deleted by its owner.',
+    'storage-failed': 'Couldn’t save on this phone. Free up some space and try again.',
+    'session-expired': 'You were signed out. Sign in again to continue.',
   },
   validation: {
     required: 'Fill in this field',
@@ -67,6 +78,6 @@ export const common = {
   notFound: {
     title: 'This page doesn’t exist',
     message: 'The link may be old or incomplete.',
-    action: 'Go to the calendar',
+    action: 'Go to the start',
   },
 } as const;

@@ -1,0 +1,4 @@
+export { AppNavigator as default } from '@/components/navigation/AppNavigator';
+
+/** A screen opened by a link has the tabs beneath it. */
+export const unstable_settings = { anchor: '(tabs)' };

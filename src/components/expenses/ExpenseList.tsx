@@ -1,0 +1,111 @@
+import type { CurrencyCode } from '@daytile/domain/currencies';
+import { fromMinorUnits } from '@daytile/domain/money';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import { View, XStack } from 'tamagui';
+import type { Expense } from '@/api/types';
+import { AppText } from '@/components/ui/AppText';
+import { Divider } from '@/components/ui/Divider';
+import { PAGE_MARGIN, RADII } from '@/constants/theme';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
+import { useToday } from '@/hooks/useToday';
+import { listDaysNewestFirst } from '@/utils/expense-days';
+import { summarizeSpending } from '@/utils/spending-summary';
+import { ExpenseRow } from './ExpenseRow';
+
+export interface ExpenseListProps {
+  /** In any order; they are shown newest first. */
+  expenses: readonly Expense[];
+  /** The ledger's currency, for the day totals. */
+  currency: CurrencyCode;
+  /** Scrolls with the list. */
+  header?: ReactElement;
+}
+
+interface DayItem {
+  type: 'day';
+  date: string;
+  expenses: Expense[];
+}
+
+interface RowItem {
+  type: 'row';
+  expense: Expense;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+function createListItems(expenses: readonly Expense[]): (DayItem | RowItem)[] {
+  return listDaysNewestFirst(expenses).flatMap((day) => [
+    { type: 'day' as const, ...day },
+    ...day.expenses.map((expense, index) => ({
+      type: 'row' as const,
+      expense,
+      isFirst: index === 0,
+      isLast: index === day.expenses.length - 1,
+    })),
+  ]);
+}
+
+function DayHeading({ day, currency }: { day: DayItem; currency: CurrencyCode }): ReactElement {
+  const { formatDayTitle } = useDateFormatter();
+  const { formatMoney } = useMoneyFormatter();
+  const today = useToday();
+  const { total } = summarizeSpending(day.expenses, currency);
+
+  return (
+    <XStack gap="$3" paddingHorizontal="$1.5" paddingTop="$4" paddingBottom="$2">
+      <AppText role="heading" variant="captionStrong" color="textMuted" numberOfLines={1} flex={1}>
+        {formatDayTitle(day.date, today)}
+      </AppText>
+      <AppText variant="captionStrong" color="textMuted" isTabular>
+        {formatMoney(fromMinorUnits(total, currency), currency)}
+      </AppText>
+    </XStack>
+  );
+}
+
+function GroupedRow({ row: { expense, isFirst, isLast } }: { row: RowItem }): ReactElement {
+  const topRadius = isFirst ? RADII.card : 0;
+  const bottomRadius = isLast ? RADII.card : 0;
+
+  return (
+    <View
+      backgroundColor="$card"
+      overflow="hidden"
+      borderTopLeftRadius={topRadius}
+      borderTopRightRadius={topRadius}
+      borderBottomLeftRadius={bottomRadius}
+      borderBottomRightRadius={bottomRadius}
+    >
+      {!isFirst && <Divider marginHorizontal="$3.5" />}
+      <ExpenseRow expense={expense} />
+    </View>
+  );
+}
+
+/** A virtualised list with its own page margins, for a `Screen` that does not scroll. */
+export function ExpenseList({ expenses, currency, header }: ExpenseListProps): ReactElement {
+  const items = useMemo(() => createListItems(expenses), [expenses]);
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => (item.type === 'day' ? item.date : item.expense.id)}
+      getItemType={({ type }) => type}
+      renderItem={({ item }) =>
+        item.type === 'day' ? (
+          <DayHeading day={item} currency={currency} />
+        ) : (
+          <GroupedRow row={item} />
+        )
+      }
+      ListHeaderComponent={header}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom: PAGE_MARGIN }}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSession } from '@/hooks/useSession';
+
+/** No screen uses a native modal presentation: on iOS it would cover the sheets. */
+export function AppNavigator(): ReactElement | null {
+  const isSignedIn = useSession((session) => session.status === 'signed-in');
+  const isMotionReduced = useReducedMotion();
+  const modalOptions = {
+    animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
+    animationDuration: 280,
+    gestureEnabled: false,
+  } as const;
+
+  // Screens and sheets read the account, so they unmount before the guard has navigated away.
+  if (!isSignedIn) return null;
+  return (
+    <BottomSheetModalProvider>
+      <Stack
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+      >
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="capture" options={modalOptions} />
+        <Stack.Screen name="entry" options={{ ...modalOptions, animation: 'fade' }} />
+        <Stack.Screen name="media/[expenseId]" options={{ ...modalOptions, animation: 'fade' }} />
+        <Stack.Screen name="share-month" options={modalOptions} />
+        <Stack.Screen name="plan-prompt" options={modalOptions} />
+      </Stack>
+    </BottomSheetModalProvider>
+  );
+}

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import type { Expense } from '@/api/types';
+import { useCategoryName } from './useCategoryName';
+import { useExpenseCategory } from './useExpenseCategory';
+import { useLedger } from './useLedger';
+import { useMemberName } from './useMemberName';
+import { useMoneyFormatter } from './useMoneyFormatter';
+
+interface ExpenseLabels {
+  categoryName: string;
+  /** The note or place, then the author in a group. */
+  details: string[];
+  /** In the ledger's currency, unless the rate is pending. */
+  amount: string;
+  /** The amount as it was paid, when `amount` is its conversion. */
+  originalAmount: string | null;
+}
+
+export function useExpenseLabels(expense: Expense): ExpenseLabels {
+  const { t } = useTranslation();
+  const { formatMoney } = useMoneyFormatter();
+  const getCategoryName = useCategoryName();
+  const getMemberName = useMemberName();
+  const category = useExpenseCategory(expense);
+  const ledger = useLedger(expense.ledgerId);
+
+  const paidAmount = formatMoney(expense.amount, expense.currency);
+  const convertedAmount =
+    ledger && ledger.currency !== expense.currency && expense.amountInLedgerCurrency !== null
+      ? formatMoney(expense.amountInLedgerCurrency, ledger.currency)
+      : null;
+  const description = expense.note || expense.placeLabel || (expense.isFixed ? t('fixed') : null);
+  const authorName = ledger?.kind === 'group' ? getMemberName(ledger, expense.authorId) : null;
+
+  return {
+    categoryName: getCategoryName(category),
+    details: [description, authorName].filter((detail) => detail !== null),
+    amount: convertedAmount ?? paidAmount,
+    originalAmount: convertedAmount === null ? null : paidAmount,
+  };
+}

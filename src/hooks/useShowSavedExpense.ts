@@ -1,0 +1,15 @@
+import { router } from 'expo-router';
+import type { Expense } from '@/api/types';
+import { useAccount } from './useAccount';
+
+/** Returns to Home on the ledger and month of a new expense, which grows into its cell. */
+export function useShowSavedExpense(): (
+  expense: Pick<Expense, 'id' | 'ledgerId' | 'date'>,
+) => void {
+  const { ledgers } = useAccount();
+
+  return ({ id, ledgerId, date }) => {
+    ledgers.setActiveLedger(ledgerId);
+    router.dismissTo({ pathname: '/', params: { savedId: id, savedDate: date } });
+  };
+}
