@@ -1,0 +1,89 @@
+import { CURRENCIES } from '@daytile/domain/currencies';
+import {
+  DECIMAL_SEPARATORS,
+  type DecimalSeparator,
+  findDecimalSeparator,
+  isAmbiguousAmount,
+} from './amounts';
+import { type DateOrder, isAmbiguousDate, listPlausibleDateOrders } from './dates';
+import type { ExpenseSign, Format } from './formats';
+import type { SourceRow } from './source-rows';
+
+/** How a file writes its dates and amounts. */
+export interface Conventions {
+  dateOrder: DateOrder;
+  decimalSeparator: DecimalSeparator | undefined;
+  expenseSign: ExpenseSign;
+}
+
+interface AmbiguousCell<Kind, Value> {
+  kind: Kind;
+  rowNumber: number;
+  text: string;
+  /** Each answer, with what `text` means under it. */
+  choices: { value: Value; reading: string }[];
+}
+
+export type Ambiguity =
+  AmbiguousCell<'dateOrder', DateOrder> | AmbiguousCell<'decimalSeparator', DecimalSeparator>;
+
+/** A bank statement has negative expenses, a household sheet positive ones; the rest is income. */
+function findMajoritySign(rows: readonly SourceRow[]): ExpenseSign {
+  const candidates = rows.filter(({ skipReason, amount }) => skipReason === null && amount);
+  const negativeCount = candidates.filter(({ amount }) => amount?.isNegative).length;
+  return negativeCount * 2 > candidates.length ? 'negative' : 'positive';
+}
+
+function findDateAmbiguity(rows: readonly SourceRow[], orders: DateOrder[]): Ambiguity | null {
+  const ambiguousRows = rows.filter(({ date }) => isAmbiguousDate(date, orders));
+  const row =
+    ambiguousRows.find(({ date }) => orders.every((order) => date[order])) ?? ambiguousRows[0];
+  if (!row) return null;
+  return {
+    kind: 'dateOrder',
+    rowNumber: row.rowNumber,
+    text: row.getText('date'),
+    choices: orders.map((value) => ({ value, reading: row.date[value] ?? '' })),
+  };
+}
+
+/** In a currency without decimals, `4,500` and `4.500` can only be thousands. */
+function findAmountAmbiguity(rows: readonly SourceRow[]): Ambiguity | null {
+  const row = rows.find(
+    ({ skipReason, amount, currency }) =>
+      !skipReason && currency && CURRENCIES[currency].decimalCount > 0 && isAmbiguousAmount(amount),
+  );
+  if (!row) return null;
+  return {
+    kind: 'decimalSeparator',
+    rowNumber: row.rowNumber,
+    text: row.getText('amount'),
+    choices: DECIMAL_SEPARATORS.map((value) => ({
+      value,
+      reading: row.amount?.values[value] ?? '',
+    })),
+  };
+}
+
+/** Whatever `answers` leaves open comes from the file's unambiguous cells, else is an `ambiguity`. */
+export function inferConventions(
+  rows: readonly SourceRow[],
+  format: Format,
+  answers: Partial<Conventions>,
+): { conventions: Conventions; ambiguity: Ambiguity | null } {
+  const dateOrders = answers.dateOrder
+    ? [answers.dateOrder]
+    : listPlausibleDateOrders(rows.map(({ date }) => date));
+  const decimalSeparator =
+    answers.decimalSeparator ??
+    findDecimalSeparator(rows.flatMap(({ amount, convertedAmount }) => [amount, convertedAmount]));
+  return {
+    conventions: {
+      dateOrder: dateOrders[0] ?? 'ymd',
+      decimalSeparator,
+      expenseSign: answers.expenseSign ?? format.expenseSign ?? findMajoritySign(rows),
+    },
+    ambiguity:
+      findDateAmbiguity(rows, dateOrders) ?? (decimalSeparator ? null : findAmountAmbiguity(rows)),
+  };
+}

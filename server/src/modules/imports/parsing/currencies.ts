@@ -1,0 +1,37 @@
+import { CURRENCIES, CURRENCY_CODES, type CurrencyCode } from '@daytile/domain/currencies';
+
+/** Spellings besides each currency's code and symbol. The first code listed is the default. */
+const CURRENCY_ALIASES: [string, CurrencyCode[]][] = [
+  ['$', ['USD', 'AUD', 'CAD', 'HKD', 'SGD', 'TWD']],
+  ['¥', ['JPY', 'CNY']],
+  ['元', ['CNY', 'TWD']],
+  ['円', ['JPY']],
+  ['US$', ['USD']],
+  ['AU$', ['AUD']],
+  ['CA$', ['CAD']],
+  ['RMB', ['CNY']],
+  ['FR', ['CHF']],
+  ['EURO', ['EUR']],
+  ['Đ', ['VND']],
+  ['WON', ['KRW']],
+  ['원', ['KRW']],
+  ['달러', ['USD']],
+  ['엔', ['JPY']],
+  ['유로', ['EUR']],
+  // Korean Excel saves the won sign as byte 0x5C, which decodes to a backslash.
+  ['\\', ['KRW', 'JPY']],
+];
+
+const CURRENCIES_BY_SPELLING = new Map<string, CurrencyCode[]>([
+  ...CURRENCY_CODES.flatMap((code): [string, CurrencyCode[]][] => [
+    [code, [code]],
+    [CURRENCIES[code].symbol.toUpperCase(), [code]],
+  ]),
+  ...CURRENCY_ALIASES,
+]);
+
+/** A shared sign such as `$` means `likelyCurrency` when that currency uses it. */
+export function parseCurrency(text: string, likelyCurrency: CurrencyCode): CurrencyCode | null {
+  const codes = CURRENCIES_BY_SPELLING.get(text.normalize('NFKC').toUpperCase()) ?? [];
+  return codes.includes(likelyCurrency) ? likelyCurrency : (codes[0] ?? null);
+}

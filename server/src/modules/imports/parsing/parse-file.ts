@@ -1,0 +1,78 @@
+import type { CurrencyCode } from '@daytile/domain/currencies';
+import { ApiError } from '../../../http/api-error';
+import { type Ambiguity, type Conventions, inferConventions } from './conventions';
+import { readTables } from './file';
+import type { ExpenseSign } from './formats';
+import {
+  type ColumnSelection,
+  findDefaultTableIndex,
+  findLayout,
+  hasRequiredColumns,
+  type Layout,
+} from './layout';
+import { type ExpenseRecord, readRecord } from './records';
+import type { SkipReason } from './skip-reasons';
+import { readSourceRows } from './source-rows';
+import type { TableRow } from './table';
+
+export interface ParseOptions extends Partial<Conventions> {
+  sheetIndex?: number;
+  columns?: ColumnSelection;
+}
+
+export type Question = Ambiguity | { kind: 'columns' };
+
+export interface ParsedRow extends TableRow {
+  result: ExpenseRecord | SkipReason;
+}
+
+interface ParsedRows {
+  /** While a question is open, `rows` is empty. */
+  question: Question | null;
+  expenseSign: ExpenseSign;
+  rows: ParsedRow[];
+}
+
+export interface ParsedFile extends ParsedRows {
+  sheetNames: string[];
+  sheetIndex: number;
+  layout: Layout;
+}
+
+function parseRows(
+  layout: Layout,
+  ledgerCurrency: CurrencyCode,
+  options: ParseOptions,
+): ParsedRows {
+  if (!hasRequiredColumns(layout.mapping)) {
+    return { question: { kind: 'columns' }, expenseSign: 'positive', rows: [] };
+  }
+  const sourceRows = readSourceRows(layout, ledgerCurrency);
+  const { conventions, ambiguity } = inferConventions(sourceRows, layout.format, options);
+  const { expenseSign } = conventions;
+  if (ambiguity) return { question: ambiguity, expenseSign, rows: [] };
+  const rows = sourceRows.map((row) => ({
+    rowNumber: row.rowNumber,
+    cells: row.cells,
+    result: readRecord(row, { layout, conventions, ledgerCurrency }),
+  }));
+  return { question: null, expenseSign, rows };
+}
+
+export async function parseFile(
+  bytes: Buffer,
+  ledgerCurrency: CurrencyCode,
+  options: ParseOptions,
+): Promise<ParsedFile> {
+  const tables = await readTables(bytes);
+  const sheetIndex = options.sheetIndex ?? findDefaultTableIndex(tables);
+  const table = tables[sheetIndex];
+  if (!table) throw new ApiError(422, 'import_empty', `file has no sheet at index ${sheetIndex}`);
+  const layout = findLayout(table, options.columns);
+  return {
+    sheetNames: tables.map(({ name }) => name),
+    sheetIndex,
+    layout,
+    ...parseRows(layout, ledgerCurrency, options),
+  };
+}

@@ -1,0 +1,77 @@
+import type { CurrencyCode } from '@daytile/domain/currencies';
+import { unescapeFormula } from '../../exports/formula-escape';
+import { type AmountReadings, parseAmountReadings } from './amounts';
+import { type ColumnField, getHeaderUnit, normalizeLabel } from './columns';
+import { parseCurrency } from './currencies';
+import { type DateReadings, parseDateReadings } from './dates';
+import type { Layout } from './layout';
+import type { SkipReason } from './skip-reasons';
+import type { Cell, TableRow } from './table';
+
+/** A row with every possible reading of its date and amounts, before the file's conventions apply. */
+export interface SourceRow extends TableRow {
+  getText: (field: ColumnField) => string;
+  skipReason: SkipReason | null;
+  date: DateReadings;
+  amount: AmountReadings | null;
+  convertedAmount: AmountReadings | null;
+  currency: CurrencyCode | null;
+}
+
+const TOTAL_LABEL = /^((grand|sub)?total|sum$|합계|총계|총합|소계)/;
+
+function getCell({ cells }: TableRow, index: number | undefined): Cell {
+  return index === undefined ? '' : (cells[index] ?? '');
+}
+
+/** PostgreSQL cannot store NUL or an unpaired surrogate. */
+function cleanText(cell: Cell): string {
+  return unescapeFormula(String(cell))
+    .replace(/[\0\ud800-\udfff]/gu, '')
+    .replace(/\r\n?/g, '\n')
+    .normalize('NFC')
+    .trim();
+}
+
+function findStructuralSkipReason(
+  { cells }: TableRow,
+  date: DateReadings,
+  { headerCells }: Layout,
+): SkipReason | null {
+  if (Object.values(date).some((reading) => reading !== null)) {
+    // An unquoted `4,500` shifts the cells after it, and would read as 4.
+    const hasExtraCells = headerCells.length > 1 && cells.slice(headerCells.length).some(Boolean);
+    return hasExtraCells ? 'extra_cells' : null;
+  }
+  if (cells.every((cell, index) => cell === headerCells[index])) return 'header';
+  return cells.some((cell) => TOTAL_LABEL.test(normalizeLabel(cell))) ? 'total' : null;
+}
+
+function readCurrency(
+  columnText: string,
+  amountText: string,
+  defaultCurrency: CurrencyCode,
+): CurrencyCode | null {
+  const text = columnText || amountText;
+  return text === '' ? defaultCurrency : parseCurrency(text, defaultCurrency);
+}
+
+export function readSourceRows(layout: Layout, ledgerCurrency: CurrencyCode): SourceRow[] {
+  const { format, headerCells, mapping, dataRows } = layout;
+  const amountUnit = getHeaderUnit(headerCells[mapping.amount ?? -1]);
+  const defaultCurrency = parseCurrency(amountUnit, ledgerCurrency) ?? ledgerCurrency;
+  return dataRows.map((row) => {
+    const getText = (field: ColumnField): string => cleanText(getCell(row, mapping[field]));
+    const date = parseDateReadings(getCell(row, mapping.date));
+    const amount = parseAmountReadings(getCell(row, mapping.amount));
+    return {
+      ...row,
+      getText,
+      skipReason: findStructuralSkipReason(row, date, layout) ?? format.findSkipReason(getText),
+      date,
+      amount,
+      convertedAmount: parseAmountReadings(getCell(row, mapping.convertedAmount)),
+      currency: readCurrency(getText('currency'), amount?.currencyText ?? '', defaultCurrency),
+    };
+  });
+}
