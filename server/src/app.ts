@@ -19,6 +19,8 @@ export function createApp(dependencies: Dependencies): Express {
     helmet({
       // The TLS proxy redirects to https; on plain http this directive breaks the reset form.
       contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+      // This header would cut a sign-in popup off from its opener, and no page here runs a script.
+      crossOriginOpenerPolicy: false,
     }),
   );
   app.use(compression());
