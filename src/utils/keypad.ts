@@ -7,6 +7,8 @@ import {
   toMinorUnits,
 } from '@daytile/domain/money';
 
+import { formatDecimal, type NumberSeparators } from './format-money';
+
 type DigitKey = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9' | '000';
 type OperatorKey = '+' | '-';
 
@@ -39,6 +41,10 @@ export function getAmountLimits(currency: CurrencyCode): OperandLimits {
   };
 }
 
+export function isOperatorKey(key: KeypadKey): key is OperatorKey {
+  return key === '+' || key === '-';
+}
+
 export function createKeypadState(value: string | null = null): KeypadState {
   return { expression: value ?? '', isPrefilled: value !== null, error: null };
 }
@@ -54,6 +60,13 @@ export function parseTerms(expression: string): KeypadTerm[] {
     operator: term.startsWith('-') ? '-' : '+',
     operand: term.replace(/^[+-]/, ''),
   }));
+}
+
+export function formatExpression(expression: string, separators: NumberSeparators): string {
+  return expression
+    .replace(/[\d.]+/g, (operand) => formatDecimal(operand, separators))
+    .replaceAll('+', ' + ')
+    .replaceAll('-', ' − ');
 }
 
 /** The canonical amount; it can be zero, negative or above `MAX_AMOUNT`. */
