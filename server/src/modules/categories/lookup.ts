@@ -1,0 +1,49 @@
+import { findCounterpartCategory } from '@daytile/domain/categories';
+import { or } from 'drizzle-orm';
+import { isAnyOf } from '../../db/bulk';
+import type { Executor } from '../../db/client';
+import { categories } from '../../db/schema/categories';
+import { ApiError } from '../../http/api-error';
+
+export interface CategoryLookup {
+  /** A category that does not exist, such as a deleted one, gives Other; a foreign one throws 422. */
+  resolveCategoryId(ledgerId: string, categoryId: string): string;
+  /** The category of the same name in `ledgerId`, else Other. */
+  getCounterpartId(ledgerId: string, sourceCategoryId: string): string;
+}
+
+/** Covers every category of `ledgerIds`, and `categoryIds` in any ledger. */
+export async function loadCategoryLookup(
+  executor: Executor,
+  ledgerIds: Iterable<string>,
+  categoryIds: Iterable<string>,
+): Promise<CategoryLookup> {
+  const { id, ledgerId, name, defaultKey, isOther } = categories;
+  const rows = await executor
+    .select({ id, ledgerId, name, defaultKey, isOther })
+    .from(categories)
+    .where(or(isAnyOf(ledgerId, ledgerIds), isAnyOf(id, categoryIds)));
+  const rowsById = new Map(rows.map((row) => [row.id, row]));
+
+  function getCounterpartId(targetLedgerId: string, sourceCategoryId: string): string {
+    const candidates = rows.filter((row) => row.ledgerId === targetLedgerId);
+    const counterpart = findCounterpartCategory(candidates, rowsById.get(sourceCategoryId));
+    if (!counterpart) throw new Error(`ledger ${targetLedgerId} has no Other category`);
+    return counterpart.id;
+  }
+
+  return {
+    getCounterpartId,
+    resolveCategoryId(targetLedgerId, categoryId) {
+      const category = rowsById.get(categoryId);
+      if (!category) return getCounterpartId(targetLedgerId, categoryId);
+      if (category.ledgerId !== targetLedgerId)
+        throw new ApiError(
+          422,
+          'category_foreign',
+          `category ${categoryId} is not in ledger ${targetLedgerId}`,
+        );
+      return categoryId;
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { TOMBSTONE_ENTITIES } from '../../db/schema/ledgers';
+import { budgetSchema } from '../budgets/schemas';
+import { categorySchema } from '../categories/schemas';
+import { dayCoverSchema } from '../day-covers/schemas';
+import { expenseSchema } from '../expenses/schemas';
+import { ruleSchema } from '../recurring/schemas';
+import { settlementSchema } from '../settlements/schemas';
+
+const DEFAULT_PAGE_ROW_COUNT = 5000;
+const MAX_PAGE_ROW_COUNT = 10_000;
+
+export const changesQuerySchema = z.object({
+  cursor: z.string().max(200).optional(),
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_ROW_COUNT).default(DEFAULT_PAGE_ROW_COUNT),
+});
+
+const tombstoneSchema = z
+  .object({ entity: z.enum(TOMBSTONE_ENTITIES), id: z.uuid() })
+  .meta({ id: 'Tombstone' });
+
+export const changesPageSchema = z
+  .object({
+    cursor: z.string(),
+    version: z.int().describe("The ledger's version in the snapshot of this page."),
+    hasMore: z.boolean(),
+    isReset: z
+      .boolean()
+      .describe('The cursor was not usable: discard cached rows; this page is the first.'),
+    expenses: z.array(expenseSchema),
+    categories: z.array(categorySchema),
+    recurring: z.array(ruleSchema),
+    dayCovers: z.array(dayCoverSchema),
+    budgets: z.array(budgetSchema),
+    settlements: z.array(settlementSchema),
+    tombstones: z.array(tombstoneSchema),
+  })
+  .meta({ id: 'ChangesPage' });
+
+export type ChangesQuery = z.output<typeof changesQuerySchema>;
+export type ChangesPage = z.output<typeof changesPageSchema>;

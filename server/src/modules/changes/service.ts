@@ -1,0 +1,120 @@
+import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import type { Database, Transaction } from '../../db/client';
+import { getApiColumns } from '../../db/columns';
+import { budgets } from '../../db/schema/budgets';
+import { categories } from '../../db/schema/categories';
+import { dayCovers } from '../../db/schema/day-covers';
+import { expenses } from '../../db/schema/expenses';
+import { tombstones } from '../../db/schema/ledgers';
+import { recurringRules } from '../../db/schema/recurring-rules';
+import { settlements } from '../../db/schema/settlements';
+import { selectExpenses } from '../expenses/queries';
+import { getMemberLedgerRow } from '../ledgers/queries';
+import { settlementColumns } from '../settlements/service';
+import {
+  createStartCursor,
+  formatCursor,
+  getEndPosition,
+  parseCursor,
+  type Position,
+} from './cursor';
+import type { ChangesPage, ChangesQuery } from './schemas';
+
+type PagedTable = typeof expenses | typeof tombstones;
+type UnpagedChanges = Pick<
+  ChangesPage,
+  'categories' | 'recurring' | 'dayCovers' | 'budgets' | 'settlements'
+>;
+
+function isAfter(table: PagedTable, ledgerId: string, { version, id }: Position): SQL {
+  return sql`${table.ledgerId} = ${ledgerId} and (${table.version}, ${table.id}) > (${version}, ${id})`;
+}
+
+function isInRange(table: PagedTable, ledgerId: string, start: Position, end: Position): SQL {
+  return sql`${isAfter(table, ledgerId, start)} and (${table.version}, ${table.id}) <= (${end.version}, ${end.id})`;
+}
+
+/** The position of the page's last row, or undefined when the page holds all remaining rows. */
+async function findPageEnd(
+  tx: Transaction,
+  ledgerId: string,
+  start: Position,
+  limit: number,
+): Promise<Position | undefined> {
+  function selectPositions(table: PagedTable): SQL {
+    return sql`(select version, id from ${table} where ${isAfter(table, ledgerId, start)}
+      order by version, id limit ${limit + 1})`;
+  }
+  const { rows } = await tx.execute<{ version: string; id: string }>(
+    sql`${selectPositions(expenses)} union all ${selectPositions(tombstones)}
+      order by version, id offset ${limit - 1} limit 2`,
+  );
+  const [lastRow, nextRow] = rows;
+  return lastRow && nextRow && { version: Number(lastRow.version), id: lastRow.id };
+}
+
+/** These tables are small and are sent whole, so a new device has them with its first page. */
+async function readUnpagedChanges(
+  tx: Transaction,
+  ledgerId: string,
+  version: number,
+): Promise<UnpagedChanges> {
+  function isChanged(table: { ledgerId: PgColumn; version: PgColumn }): SQL | undefined {
+    return and(eq(table.ledgerId, ledgerId), gt(table.version, version));
+  }
+  return {
+    categories: await tx
+      .select(getApiColumns(categories))
+      .from(categories)
+      .where(isChanged(categories)),
+    recurring: await tx
+      .select(getApiColumns(recurringRules))
+      .from(recurringRules)
+      .where(isChanged(recurringRules)),
+    dayCovers: await tx
+      .select(getApiColumns(dayCovers))
+      .from(dayCovers)
+      .where(isChanged(dayCovers)),
+    budgets: await tx.select(getApiColumns(budgets)).from(budgets).where(isChanged(budgets)),
+    settlements: await tx.select(settlementColumns).from(settlements).where(isChanged(settlements)),
+  };
+}
+
+async function readPage(
+  tx: Transaction,
+  userId: string,
+  ledgerId: string,
+  query: ChangesQuery,
+): Promise<ChangesPage> {
+  const ledger = await getMemberLedgerRow(tx, userId, ledgerId);
+  const cursor = query.cursor ? parseCursor(query.cursor, ledger) : undefined;
+  const start = cursor ?? createStartCursor(ledger.epoch);
+  const pageEnd = await findPageEnd(tx, ledgerId, start, query.limit);
+  const end = pageEnd ?? getEndPosition(ledger.version);
+
+  return {
+    cursor: formatCursor({ epoch: ledger.epoch, snapshotVersion: ledger.version, ...end }),
+    version: ledger.version,
+    hasMore: pageEnd !== undefined,
+    isReset: Boolean(query.cursor) && cursor === undefined,
+    expenses: await selectExpenses(tx, isInRange(expenses, ledgerId, start, end)),
+    tombstones: await tx
+      .select({ entity: tombstones.entity, id: tombstones.id })
+      .from(tombstones)
+      .where(isInRange(tombstones, ledgerId, start, end)),
+    ...(await readUnpagedChanges(tx, ledgerId, start.snapshotVersion)),
+  };
+}
+
+export function readChanges(
+  db: Database,
+  userId: string,
+  ledgerId: string,
+  query: ChangesQuery,
+): Promise<ChangesPage> {
+  return db.transaction((tx) => readPage(tx, userId, ledgerId, query), {
+    isolationLevel: 'repeatable read',
+    accessMode: 'read only',
+  });
+}

@@ -1,0 +1,119 @@
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { isAnyOf } from '../../db/bulk';
+import type { Transaction } from '../../db/client';
+import { ledgers, memberships } from '../../db/schema/ledgers';
+import { CHANGE_CHANNEL } from '../changes/listener';
+import { createNotFoundError } from './errors';
+
+/** `version` is the new version, with which the transaction stamps every row that it writes. */
+export type LockedLedger = Pick<
+  typeof ledgers.$inferSelect,
+  'id' | 'kind' | 'name' | 'currency' | 'ownerId' | 'version'
+>;
+
+export interface MemberLedger extends LockedLedger {
+  /** Current members, oldest first. */
+  memberIds: string[];
+  /** Current and departed members. */
+  participantIds: string[];
+}
+
+/** Locks in id order to avoid deadlocks, increments the versions and notifies on commit. */
+function lockMatchingLedgers(tx: Transaction, condition: SQL | undefined): Promise<LockedLedger[]> {
+  const lockedIds = sql`array(select id from ${ledgers} where ${condition} order by id for no key update)`;
+  return tx
+    .update(ledgers)
+    .set({ version: sql`${ledgers.version} + 1` })
+    .where(sql`${ledgers.id} = any(${lockedIds})`)
+    .returning({
+      id: ledgers.id,
+      kind: ledgers.kind,
+      name: ledgers.name,
+      currency: ledgers.currency,
+      ownerId: ledgers.ownerId,
+      version: ledgers.version,
+      notification: sql`pg_notify(${CHANGE_CHANNEL}, ${ledgers.id}::text)`,
+    });
+}
+
+/** A condition on `ledgers`: the user is a current member. */
+export function isLedgerOfUser(userId: string): SQL {
+  const isCurrent = and(eq(memberships.userId, userId), isNull(memberships.leftAt));
+  return sql`${ledgers.id} in (select ${memberships.ledgerId} from ${memberships} where ${isCurrent})`;
+}
+
+/** For writes that no member requests. Every write to a ledger's rows starts with a lock. */
+export function lockLedgers(tx: Transaction, ledgerIds: Iterable<string>): Promise<LockedLedger[]> {
+  return lockMatchingLedgers(tx, isAnyOf(ledgers.id, ledgerIds));
+}
+
+/** Locks every ledger in which the user is or was a member. */
+export function lockLedgersOfParticipant(tx: Transaction, userId: string): Promise<LockedLedger[]> {
+  return lockMatchingLedgers(
+    tx,
+    sql`${ledgers.id} in (select ${memberships.ledgerId} from ${memberships} where ${eq(memberships.userId, userId)})`,
+  );
+}
+
+/** A separate statement, because the locking statement's snapshot predates its wait for the lock. */
+export async function addMembers(tx: Transaction, locked: LockedLedger[]): Promise<MemberLedger[]> {
+  if (locked.length === 0) return [];
+  const periods = await tx
+    .select({
+      ledgerId: memberships.ledgerId,
+      userId: memberships.userId,
+      leftAt: memberships.leftAt,
+    })
+    .from(memberships)
+    .where(
+      isAnyOf(
+        memberships.ledgerId,
+        locked.map(({ id }) => id),
+      ),
+    )
+    .orderBy(memberships.id);
+  return locked.map((ledger) => {
+    const ledgerPeriods = periods.filter(({ ledgerId }) => ledgerId === ledger.id);
+    return {
+      ...ledger,
+      memberIds: ledgerPeriods.filter(({ leftAt }) => leftAt === null).map(({ userId }) => userId),
+      participantIds: ledgerPeriods.map(({ userId }) => userId),
+    };
+  });
+}
+
+/** Omits the ledgers of which the user is not a member. */
+export async function lockMemberLedgers(
+  tx: Transaction,
+  userId: string,
+  ledgerIds: Iterable<string>,
+): Promise<MemberLedger[]> {
+  const locked = await lockMatchingLedgers(
+    tx,
+    and(isAnyOf(ledgers.id, ledgerIds), isLedgerOfUser(userId)),
+  );
+  return (await addMembers(tx, locked)).filter(({ memberIds }) => memberIds.includes(userId));
+}
+
+/** Throws 404 `ledger_not_found` unless the user is a member. */
+export async function lockMemberLedger(
+  tx: Transaction,
+  userId: string,
+  ledgerId: string,
+): Promise<MemberLedger> {
+  const [ledger] = await lockMemberLedgers(tx, userId, [ledgerId]);
+  if (!ledger) throw createNotFoundError('ledger', ledgerId);
+  return ledger;
+}
+
+/** For a row that never changes its ledger. `selectRow` runs again under the lock. */
+export async function lockLedgerOfRow<Row extends { ledgerId: string }>(
+  tx: Transaction,
+  userId: string,
+  selectRow: () => PromiseLike<Row[]>,
+): Promise<{ ledger: MemberLedger; row: Row } | undefined> {
+  const ledgerIds = (await selectRow()).map(({ ledgerId }) => ledgerId);
+  const [ledger] = await lockMemberLedgers(tx, userId, ledgerIds);
+  const [row] = await selectRow();
+  return ledger && row && { ledger, row };
+}

@@ -1,0 +1,93 @@
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { isAnyOf } from '../../db/bulk';
+import type { Executor } from '../../db/client';
+import { expenses } from '../../db/schema/expenses';
+import { groupDeletionNotices, inviteCodes } from '../../db/schema/groups';
+import { ledgers, memberships } from '../../db/schema/ledgers';
+import { users } from '../../db/schema/users';
+import { createNotFoundError } from './errors';
+import { isLedgerOfUser } from './lock';
+import type { Ledger, LedgerList } from './schemas';
+
+export const hasExpenses = sql<boolean>`exists (select from ${expenses} where ${eq(expenses.ledgerId, ledgers.id)})`;
+
+async function selectLedgers(
+  executor: Executor,
+  userId: string,
+  condition?: SQL,
+): Promise<Ledger[]> {
+  const rows = await executor
+    .select({ ledger: ledgers, invite: inviteCodes, hasExpenses })
+    .from(ledgers)
+    .leftJoin(inviteCodes, and(eq(inviteCodes.ledgerId, ledgers.id), eq(ledgers.ownerId, userId)))
+    .where(and(isLedgerOfUser(userId), condition))
+    .orderBy(desc(eq(ledgers.kind, 'personal')), ledgers.createdAt, ledgers.id);
+  const periods = await executor
+    .select({ period: memberships, displayName: users.displayName })
+    .from(memberships)
+    .leftJoin(users, eq(users.id, memberships.userId))
+    .where(
+      isAnyOf(
+        memberships.ledgerId,
+        rows.map(({ ledger }) => ledger.id),
+      ),
+    )
+    .orderBy(memberships.id);
+
+  return rows.map(({ ledger, invite, hasExpenses }) => ({
+    id: ledger.id,
+    kind: ledger.kind,
+    name: ledger.name,
+    currency: ledger.currency,
+    ownerId: ledger.ownerId,
+    inviteCode: invite?.code ?? null,
+    inviteCodeCreatedAt: invite?.createdAt.toISOString() ?? null,
+    createdAt: ledger.createdAt.toISOString(),
+    version: ledger.version,
+    hasExpenses,
+    members: periods
+      .filter(({ period }) => period.ledgerId === ledger.id)
+      .map(({ period, displayName }) => ({
+        userId: period.userId,
+        displayName,
+        role: period.userId === ledger.ownerId && period.leftAt === null ? 'owner' : 'member',
+        joinedAt: period.joinedAt.toISOString(),
+        leftAt: period.leftAt?.toISOString() ?? null,
+      })),
+  }));
+}
+
+export async function getLedger(
+  executor: Executor,
+  userId: string,
+  ledgerId: string,
+): Promise<Ledger> {
+  const [ledger] = await selectLedgers(executor, userId, eq(ledgers.id, ledgerId));
+  if (!ledger) throw createNotFoundError('ledger', ledgerId);
+  return ledger;
+}
+
+/** Notices are read last, so a group is never missing from both lists. */
+export async function listLedgers(executor: Executor, userId: string): Promise<LedgerList> {
+  return {
+    ledgers: await selectLedgers(executor, userId),
+    deletedGroups: await executor
+      .select({ id: groupDeletionNotices.ledgerId, name: groupDeletionNotices.name })
+      .from(groupDeletionNotices)
+      .where(eq(groupDeletionNotices.userId, userId)),
+  };
+}
+
+/** For reads. Throws 404 `ledger_not_found` unless the user is a member. */
+export async function getMemberLedgerRow(
+  executor: Executor,
+  userId: string,
+  ledgerId: string,
+): Promise<typeof ledgers.$inferSelect> {
+  const [ledger] = await executor
+    .select()
+    .from(ledgers)
+    .where(and(eq(ledgers.id, ledgerId), isLedgerOfUser(userId)));
+  if (!ledger) throw createNotFoundError('ledger', ledgerId);
+  return ledger;
+}

@@ -1,0 +1,58 @@
+import { currencySchema, ledgerNameSchema } from '@daytile/domain/fields';
+import { z } from 'zod';
+import { idSchema } from './fields';
+
+const memberSchema = z
+  .object({
+    userId: z.uuid(),
+    displayName: z.string().nullable().describe('Null after the account was deleted.'),
+    role: z.enum(['owner', 'member']),
+    joinedAt: z.iso.datetime(),
+    leftAt: z.iso.datetime().nullable(),
+  })
+  .meta({ id: 'Member' });
+
+export const ledgerSchema = z
+  .object({
+    id: z.uuid(),
+    kind: z.enum(['personal', 'group']),
+    name: z.string(),
+    currency: currencySchema,
+    ownerId: z.uuid(),
+    inviteCode: z.string().nullable().describe('Null unless the caller is the owner.'),
+    inviteCodeCreatedAt: z.iso.datetime().nullable(),
+    createdAt: z.iso.datetime(),
+    version: z.int(),
+    hasExpenses: z.boolean(),
+    members: z.array(memberSchema).describe('One row per membership period, oldest first.'),
+  })
+  .meta({ id: 'Ledger' });
+
+export const ledgerListSchema = z
+  .object({
+    ledgers: z.array(ledgerSchema),
+    deletedGroups: z.array(z.object({ id: z.uuid(), name: z.string() })),
+  })
+  .meta({ id: 'LedgerList' });
+
+export const ledgerSummarySchema = z.object({ expenseCount: z.int() });
+
+export const groupInputSchema = z.object({ name: ledgerNameSchema, currency: currencySchema });
+
+export const ledgerChangesInputSchema = z.object({ name: ledgerNameSchema });
+
+const MAX_VERSION_COUNT = 1000;
+
+export const waitInputSchema = z.object({
+  versions: z
+    .record(idSchema, z.int())
+    .refine(
+      (versions) => Object.keys(versions).length <= MAX_VERSION_COUNT,
+      `must have at most ${MAX_VERSION_COUNT} entries`,
+    ),
+});
+
+export type Member = z.output<typeof memberSchema>;
+export type Ledger = z.output<typeof ledgerSchema>;
+export type LedgerList = z.output<typeof ledgerListSchema>;
+export type GroupInput = z.output<typeof groupInputSchema>;

@@ -1,0 +1,40 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { selectRecords } from '../../db/bulk';
+import type { Transaction } from '../../db/client';
+import { tombstones } from '../../db/schema/ledgers';
+import { createRowDeletedError } from './errors';
+import type { LockedLedger } from './lock';
+
+export type Tombstone = typeof tombstones.$inferSelect;
+
+export function createTombstone(
+  ledger: LockedLedger,
+  entity: Tombstone['entity'],
+  id: string,
+): Tombstone {
+  return { ledgerId: ledger.id, id, entity, version: ledger.version };
+}
+
+export async function saveTombstones(tx: Transaction, rows: readonly Tombstone[]): Promise<void> {
+  if (rows.length === 0) return;
+  await tx
+    .insert(tombstones)
+    .select(selectRecords(tombstones, rows))
+    .onConflictDoUpdate({
+      target: [tombstones.ledgerId, tombstones.id, tombstones.entity],
+      set: { version: sql`excluded.version` },
+    });
+}
+
+/** A deletion beats a late creation. */
+export async function assertNotDeleted(
+  tx: Transaction,
+  ledgerId: string,
+  id: string,
+): Promise<void> {
+  const count = await tx.$count(
+    tombstones,
+    and(eq(tombstones.ledgerId, ledgerId), eq(tombstones.id, id)),
+  );
+  if (count > 0) throw createRowDeletedError(id);
+}
