@@ -3,7 +3,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { systemClock } from '@daytile/domain/clock';
 
 import { appState } from '@/services/native/app-state';
-import { authBrowser } from '@/services/native/auth-browser';
 import { cryptography } from '@/services/native/cryptography';
 import { documentPicker } from '@/services/native/document-picker';
 import { canDecodeImage, encodeJpeg } from '@/services/native/image-processing';
@@ -14,6 +13,7 @@ import type { Services } from '@/services/services';
 
 import { fakeMaps } from '../../test/fakes/maps/fake-maps';
 import { getDevApiUrl } from '../api-url';
+import { devAuthBrowser } from '../auth-browser';
 import { BILLING_OUTCOMES, type BillingOutcome, createFakeBilling } from '../fake-billing';
 import { BrowserCameraView } from './BrowserCameraView';
 import { BrowserDatePicker } from './BrowserDatePicker';
@@ -59,7 +59,7 @@ export async function createBrowserServices(): Promise<Services> {
     location,
     permissions,
     notifications,
-    authBrowser,
+    authBrowser: devAuthBrowser,
     sharing,
     clipboard,
     viewSnapshot,

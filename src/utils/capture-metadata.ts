@@ -1,7 +1,4 @@
-import { isValid } from 'date-fns/isValid';
-import { parseISO } from 'date-fns/parseISO';
-
-import { MAX_EXPENSE_DATE, MIN_EXPENSE_DATE } from '@daytile/domain/limits';
+import { dateSchema } from '@daytile/domain/fields';
 
 import type { MediaSource } from '@/services/captured-media';
 import type { Coordinates } from '@/services/location';
@@ -17,9 +14,7 @@ export function parseLocalTime(text: unknown): string | null {
   if (match === null) return null;
   const [, year, month, day, time] = match;
   const date = `${year}-${month}-${day}`;
-  const isExpenseDate =
-    isValid(parseISO(date)) && date >= MIN_EXPENSE_DATE && date <= MAX_EXPENSE_DATE;
-  return isExpenseDate ? `${date}T${time}` : null;
+  return dateSchema.safeParse(date).success ? `${date}T${time}` : null;
 }
 
 /** Null for NaN, for degrees out of range, and for 0,0, which stands for a missing or redacted fix. */

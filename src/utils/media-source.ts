@@ -6,12 +6,13 @@ import type { FileReader } from '@/services/files';
 import type { GalleryAsset } from '@/services/gallery';
 import type { Services } from '@/services/services';
 
+import { MAX_BATCH_MEDIA_COUNT } from './entry-batch';
 import { parseExif } from './exif';
 import { readVideoMetadata } from './video-metadata';
 
 type MediaServices = Pick<Services, 'mediaProcessor' | 'cryptography'>;
 
-export type RejectionReason = 'unreadable' | 'videoTooLong';
+export type RejectionReason = 'unreadable' | 'videoTooLong' | 'overLimit';
 
 export interface GallerySelection {
   sources: MediaSource[];
@@ -59,8 +60,10 @@ export async function readGalleryAssets(
   assets: GalleryAsset[],
   services: MediaServices,
 ): Promise<GallerySelection> {
-  const selection: GallerySelection = { sources: [], rejectionReasons: [] };
-  for (const asset of assets) {
+  // Android's picker does not enforce a selection limit.
+  const rejectionReasons = assets.slice(MAX_BATCH_MEDIA_COUNT).map(() => 'overLimit' as const);
+  const selection: GallerySelection = { sources: [], rejectionReasons };
+  for (const asset of assets.slice(0, MAX_BATCH_MEDIA_COUNT)) {
     const result = await readGalleryAsset(asset, services).catch(() => 'unreadable' as const);
     if (typeof result === 'string') selection.rejectionReasons.push(result);
     else selection.sources.push(result);

@@ -6,7 +6,7 @@ import { systemClock } from '@daytile/domain/clock';
 
 import type { Cryptography } from '@/services/cryptography';
 import type { Network } from '@/services/device-state';
-import type { MediaFiles } from '@/services/files';
+import type { FileReader, MediaFiles } from '@/services/files';
 import type { MediaProcessor } from '@/services/media-processor';
 import { postMultipart } from '@/services/multipart';
 import { unavailableBilling } from '@/services/native/unavailable-billing';
@@ -20,6 +20,13 @@ const cryptography: Cryptography = {
   computeSha256: async (text) => createHash('sha256').update(text).digest('hex'),
 };
 
+export function createMemoryFile(bytes: Uint8Array): FileReader {
+  return {
+    byteCount: bytes.length,
+    readBytes: async (start, end) => Uint8Array.from(bytes.subarray(start, end)),
+  };
+}
+
 /** A fake file's content is its URI. */
 const mediaProcessor: MediaProcessor = {
   canDecodeImage: async () => true,
@@ -30,10 +37,7 @@ const mediaProcessor: MediaProcessor = {
   }),
   extractPoster: async (uri) => `${uri}.poster.jpg`,
   compressVideo: async (uri, maxSidePx) => `${uri}.${maxSidePx}.mp4`,
-  openFile: async (uri) => ({
-    byteCount: Buffer.byteLength(uri),
-    readBytes: async (start, end) => Buffer.from(uri).subarray(start, end),
-  }),
+  openFile: async (uri) => createMemoryFile(Buffer.from(uri)),
 };
 
 async function doNothing(): Promise<void> {}

@@ -1,1 +1,48 @@
-export const capture = {} as const;
+export const capture = {
+  modes: { label: 'Camera mode', photo: 'Photo', video: 'Video' },
+  takePhoto: 'Take photo',
+  startRecording: 'Start recording',
+  stopRecording: 'Stop recording',
+  turnFlashOn: 'Turn flash on',
+  turnFlashOff: 'Turn flash off',
+  flip: 'Switch camera',
+  gallery: 'Choose from gallery',
+  noPhoto: 'No photo',
+  videoLimit: 'Up to {{seconds}} seconds',
+  mutedVideoLimit: 'Up to {{seconds}} seconds, no sound',
+  preparing: 'Getting it ready',
+  camera: {
+    undeterminedTitle: 'Start with a photo',
+    undeterminedMessage: 'Allow the camera to snap a receipt, a menu or what you bought.',
+    allow: 'Allow camera',
+    openGallery: 'Open gallery',
+    deniedTitle: 'The camera is off',
+    deniedMessage: 'Turn on camera access in Settings, or use a photo you already have.',
+    failedTitle: 'The camera didn’t start',
+    failedMessage: 'Another app may be using it. Try again, or use a photo you already have.',
+  },
+  location: {
+    title: 'Put it on your map?',
+    message:
+      'Daytile notes where you are only when you use the camera. Everyone in the expense’s ledger can see the place, and you can remove it.',
+    allow: 'Allow location',
+  },
+  microphone: {
+    title: 'Record with sound?',
+    message: 'Daytile uses the microphone only while you record. Without it, videos are silent.',
+    allow: 'Allow microphone',
+  },
+  notNow: 'Not now',
+  errors: {
+    unreadable: 'That file couldn’t be opened. Choose another photo or video.',
+    videoTooLong: 'Videos can be up to {{seconds}} seconds long. Trim it or choose another.',
+    captureFailed: 'That didn’t save. Check that your phone has free space and try again.',
+  },
+  skipped: {
+    unreadable_one: '{{count}} file couldn’t be opened and was left out.',
+    unreadable_other: '{{count}} files couldn’t be opened and were left out.',
+    videoTooLong_one: '{{count}} video over {{seconds}} seconds was left out.',
+    videoTooLong_other: '{{count}} videos over {{seconds}} seconds were left out.',
+    overLimit: 'Only the first {{maxCount}} were added.',
+  },
+} as const;
