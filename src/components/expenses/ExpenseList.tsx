@@ -2,11 +2,11 @@ import type { CurrencyCode } from '@daytile/domain/currencies';
 import { fromMinorUnits } from '@daytile/domain/money';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
-import { View, XStack } from 'tamagui';
+import { XStack } from 'tamagui';
 import type { Expense } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
-import { Divider } from '@/components/ui/Divider';
-import { PAGE_MARGIN, RADII } from '@/constants/theme';
+import { CardSegment } from '@/components/ui/CardSegment';
+import { PAGE_MARGIN } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { useToday } from '@/hooks/useToday';
@@ -66,25 +66,6 @@ function DayHeading({ day, currency }: { day: DayItem; currency: CurrencyCode })
   );
 }
 
-function GroupedRow({ row: { expense, isFirst, isLast } }: { row: RowItem }): ReactElement {
-  const topRadius = isFirst ? RADII.card : 0;
-  const bottomRadius = isLast ? RADII.card : 0;
-
-  return (
-    <View
-      backgroundColor="$card"
-      overflow="hidden"
-      borderTopLeftRadius={topRadius}
-      borderTopRightRadius={topRadius}
-      borderBottomLeftRadius={bottomRadius}
-      borderBottomRightRadius={bottomRadius}
-    >
-      {!isFirst && <Divider marginHorizontal="$3.5" />}
-      <ExpenseRow expense={expense} />
-    </View>
-  );
-}
-
 /** A virtualised list with its own page margins, for a `Screen` that does not scroll. */
 export function ExpenseList({ expenses, currency, header }: ExpenseListProps): ReactElement {
   const items = useMemo(() => createListItems(expenses), [expenses]);
@@ -98,7 +79,9 @@ export function ExpenseList({ expenses, currency, header }: ExpenseListProps): R
         item.type === 'day' ? (
           <DayHeading day={item} currency={currency} />
         ) : (
-          <GroupedRow row={item} />
+          <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
+            <ExpenseRow expense={item.expense} />
+          </CardSegment>
         )
       }
       ListHeaderComponent={header}

@@ -1,1 +1,25 @@
-export const day = {} as const;
+export const day = {
+  addExpense: 'Add to this day',
+  cover: 'Day cover',
+  coverAction: 'Cover',
+  setAsCover: 'Set as day cover',
+  viewCover: 'View the day cover',
+  viewPhoto: 'View photo',
+  playVideo: 'Play video',
+  open: 'Open details',
+  moreActions: 'More actions for {{name}}',
+  emptyTitle: 'Nothing recorded',
+  emptyMessage: 'A photo of a coffee, a receipt or a shopping bag is all it takes.',
+  emptyAction: 'Record an expense',
+  loadFailed: 'This day’s expenses couldn’t be loaded.',
+  viewer: {
+    photo: 'Photo of {{name}}',
+    video: 'Video of {{name}}',
+    missingTitle: 'This photo is no longer here',
+    missingMessage: 'It was removed, or its expense was deleted.',
+    notUploadedTitle: 'Still on its way',
+    notUploadedMessage: 'It will appear here once it has been uploaded.',
+    failedTitle: 'This couldn’t be loaded',
+    failedMessage: 'Check your connection and try again.',
+  },
+} as const;

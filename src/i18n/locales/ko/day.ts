@@ -1,4 +1,28 @@
 import type { Translation } from '../../translation';
 import type { day as english } from '../en/day';
 
-export const day: Translation<typeof english> = {};
+export const day: Translation<typeof english> = {
+  addExpense: '이 날에 추가',
+  cover: '대표 사진',
+  coverAction: '대표',
+  setAsCover: '이 날의 대표로 설정',
+  viewCover: '대표 사진 보기',
+  viewPhoto: '사진 보기',
+  playVideo: '동영상 재생',
+  open: '자세히 보기',
+  moreActions: '{{name}} 메뉴 더 보기',
+  emptyTitle: '아직 기록이 없어요',
+  emptyMessage: '커피, 영수증, 쇼핑백 사진 한 장이면 충분해요.',
+  emptyAction: '지출 기록하기',
+  loadFailed: '이 날의 지출을 불러오지 못했어요.',
+  viewer: {
+    photo: '{{name}} 사진',
+    video: '{{name}} 동영상',
+    missingTitle: '사진을 찾을 수 없어요',
+    missingMessage: '사진이나 지출이 삭제되었어요.',
+    notUploadedTitle: '아직 올라오는 중이에요',
+    notUploadedMessage: '업로드가 끝나면 여기에서 볼 수 있어요.',
+    failedTitle: '불러오지 못했어요',
+    failedMessage: '연결을 확인하고 다시 시도해 주세요.',
+  },
+};

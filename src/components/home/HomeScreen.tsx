@@ -1,0 +1,110 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { MonthGrid } from '@/components/calendar/MonthGrid';
+import { ExpenseCard } from '@/components/expenses/ExpenseCard';
+import { AppText } from '@/components/ui/AppText';
+import { InlineMessage } from '@/components/ui/InlineMessage';
+import { PeriodPager } from '@/components/ui/PeriodPager';
+import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { ADD_BUTTON_OVERLAP, PAGE_MARGIN, RADII } from '@/constants/theme';
+import { useActiveLedger } from '@/hooks/useActiveLedger';
+import { useCalendarMonth } from '@/hooks/useCalendarMonth';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useHomeMonth } from '@/hooks/useHomeMonth';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
+import { useToday } from '@/hooks/useToday';
+import { countWeeksInMonth, findLatestExpense } from '@/utils/calendar';
+import { canFitCard, fitCellHeight } from '@/utils/calendar-layout';
+import { DayCell } from './DayCell';
+import { FirstExpenseHint } from './FirstExpenseHint';
+import { HomeHeader } from './HomeHeader';
+import { MonthSummary } from './MonthSummary';
+import { useHomeAlert } from './useHomeAlert';
+
+const GRID_MARGIN = 10;
+const SECTION_GAP = 8;
+const CARD_HEIGHT = 70 + SECTION_GAP;
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation('home');
+  const { formatDate } = useDateFormatter();
+  const { fontScale } = useWindowDimensions();
+  const today = useToday();
+  const ledger = useActiveLedger();
+  const homeMonth = useHomeMonth();
+  const { month, savedExpense } = homeMonth;
+  const { status, expenses, calendar, retry } = useCalendarMonth(ledger, month);
+  const alert = useHomeAlert(status === 'error', retry);
+  const [area, measureArea] = useMeasuredSize();
+
+  const weekCount = countWeeksInMonth(month);
+  const isEmpty = status === 'ready' && expenses.length === 0;
+  const hasHint = isEmpty && !ledger.hasExpenses && alert === null;
+  const latestExpense = findLatestExpense(expenses);
+  const cardHeight = CARD_HEIGHT * Math.max(fontScale, 1);
+  const hasCard = !hasHint && area !== null && canFitCard(area, weekCount, cardHeight);
+
+  function renderDay(date: string): ReactElement {
+    if (status === 'loading') return <Skeleton height="100%" radius={RADII.cell} />;
+    return (
+      <DayCell
+        date={date}
+        day={calendar.daysByDate.get(date)}
+        today={today}
+        currency={ledger.currency}
+        savedExpenseId={savedExpense?.date === date ? savedExpense.id : null}
+      />
+    );
+  }
+
+  return (
+    <Screen isTab isScrollable={false} header={<HomeHeader month={month} />}>
+      <MonthSummary
+        homeMonth={homeMonth}
+        calendar={status === 'ready' ? calendar : null}
+        currency={ledger.currency}
+      />
+      <View style={styles.area} onLayout={measureArea}>
+        {area && (
+          <PeriodPager periodKey={month} onStep={homeMonth.stepMonth}>
+            <MonthGrid
+              month={month}
+              cellHeight={fitCellHeight(
+                { ...area, height: area.height - (hasCard ? cardHeight : 0) },
+                weekCount,
+              )}
+              renderDay={renderDay}
+            />
+          </PeriodPager>
+        )}
+        {hasCard && (
+          <View style={styles.card}>
+            {latestExpense && <ExpenseCard expense={latestExpense} />}
+            {isEmpty && (
+              <AppText variant="callout" color="textMuted" align="center">
+                {t('emptyMonth', { month: formatDate(month, 'month') })}
+              </AppText>
+            )}
+          </View>
+        )}
+      </View>
+      <View style={styles.footer}>
+        {alert && <InlineMessage {...alert} />}
+        {hasHint && <FirstExpenseHint />}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1, marginHorizontal: GRID_MARGIN, marginTop: 2, marginBottom: SECTION_GAP / 2 },
+  card: {
+    flex: 1,
+    justifyContent: 'center',
+    marginHorizontal: PAGE_MARGIN - GRID_MARGIN,
+    paddingTop: SECTION_GAP,
+  },
+  footer: { paddingHorizontal: PAGE_MARGIN, paddingBottom: ADD_BUTTON_OVERLAP + SECTION_GAP / 2 },
+});
