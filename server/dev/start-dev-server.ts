@@ -6,7 +6,7 @@ import { createApp } from '../src/app';
 import { loadConfig, type Environment } from '../src/config';
 import type { Dependencies } from '../src/dependencies';
 import { startHttpServer } from '../src/http/server';
-import { startJobRunner } from '../src/jobs/runner';
+import { runJobsUntilShutdown } from '../src/jobs/runner';
 import { createLogger } from '../src/logger';
 import { openRuntime } from '../src/runtime';
 import { createDatabaseIfMissing, getDevDatabaseUrl } from './database';
@@ -80,11 +80,11 @@ export async function startDevServer(options: DevServerOptions = {}): Promise<De
   app.use(createReturnUrlRouter(`${OIDC_PATH}/consent`));
   app.use(OIDC_PATH, oidcProvider.router);
   app.use(createApp(dependencies));
-  const jobRunner = await startJobRunner(dependencies);
+  const jobsFinished = runJobsUntilShutdown(dependencies);
 
   async function stop(): Promise<void> {
     runtime.beginShutdown();
-    await Promise.all([httpServer.drain(), jobRunner.stop()]);
+    await Promise.all([httpServer.drain(), jobsFinished]);
     await Promise.all([runtime.close(), inbox.stop()]);
   }
 

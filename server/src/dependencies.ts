@@ -8,6 +8,7 @@ import type { Mailer } from './mailer';
 import type { OidcProviders } from './modules/auth/oidc/providers';
 import type { Keys } from './modules/auth/secrets';
 import type { PurchaseVerifier } from './modules/billing/purchase-verifier';
+import type { ChangeListener } from './modules/changes/listener';
 
 export interface Dependencies {
   config: Config;
@@ -15,6 +16,7 @@ export interface Dependencies {
   logger: Logger;
   pool: pg.Pool;
   db: Database;
+  changeListener: ChangeListener;
   keys: Keys;
   mailer: Mailer;
   oidcProviders: OidcProviders;

@@ -2,7 +2,7 @@ import { systemClock } from '@daytile/domain/clock';
 import { createApp } from './app';
 import { loadConfig } from './config';
 import { startHttpServer } from './http/server';
-import { startJobRunner } from './jobs/runner';
+import { runJobsUntilShutdown } from './jobs/runner';
 import { createLogger } from './logger';
 import { OIDC_ENDPOINTS } from './modules/auth/oidc/endpoints';
 import { runProgram, waitForTerminationSignal } from './process';
@@ -18,13 +18,13 @@ await runProgram(async () => {
     oidcEndpoints: OIDC_ENDPOINTS,
     purchaseVerifier: null,
   });
-  const jobRunner = await startJobRunner(runtime.dependencies);
+  const jobsFinished = runJobsUntilShutdown(runtime.dependencies);
   const httpServer = await startHttpServer(createApp(runtime.dependencies), { port: config.port });
   logger.info({ port: httpServer.port }, 'listening');
 
   await waitForTerminationSignal();
   logger.info('shutting down');
   runtime.beginShutdown();
-  await Promise.all([httpServer.drain(), jobRunner.stop()]);
+  await Promise.all([httpServer.drain(), jobsFinished]);
   await runtime.close();
 });

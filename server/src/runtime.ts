@@ -8,6 +8,7 @@ import { createSmtpMailer } from './mailer';
 import type { OidcEndpointsByProvider } from './modules/auth/oidc/endpoints';
 import { createOidcProviders } from './modules/auth/oidc/providers';
 import { deriveKeys } from './modules/auth/secrets';
+import { createChangeListener } from './modules/changes/listener';
 
 /** What differs between production, development and tests. */
 export interface RuntimeOptions extends Pick<
@@ -32,6 +33,7 @@ export async function openRuntime({ oidcEndpoints, ...options }: RuntimeOptions)
   const pool = createPool(config.databaseUrl, config.databasePoolSize, logger);
   await migrateDatabase(pool, logger);
 
+  const changeListener = createChangeListener(config.databaseUrl, logger);
   const shutdownController = new AbortController();
   // Every open long poll adds a listener.
   setMaxListeners(Infinity, shutdownController.signal);
@@ -41,6 +43,7 @@ export async function openRuntime({ oidcEndpoints, ...options }: RuntimeOptions)
       ...options,
       pool,
       db: createDatabase(pool),
+      changeListener,
       keys: await deriveKeys(config.tokenSecret),
       mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
       oidcProviders,
@@ -48,6 +51,8 @@ export async function openRuntime({ oidcEndpoints, ...options }: RuntimeOptions)
       shutdownSignal: shutdownController.signal,
     },
     beginShutdown: () => shutdownController.abort(),
-    close: () => pool.end(),
+    async close() {
+      await Promise.all([changeListener.close(), pool.end()]);
+    },
   };
 }

@@ -23,8 +23,28 @@ export function createPool(databaseUrl: string, poolSize: number, logger: Logger
   return pool;
 }
 
-export function createDatabase(client: pg.Pool | pg.PoolClient): Database {
+export function wrapClient(client: pg.Pool | pg.PoolClient): Database {
   return drizzle({ client, casing: 'snake_case' });
+}
+
+/**
+ * Checks out the connection of a transaction itself. Drizzle 0.45 does not release it when `BEGIN`
+ * fails, so each PostgreSQL restart would shrink the pool.
+ */
+export function createDatabase(pool: pg.Pool): Database {
+  const db = wrapClient(pool);
+  const databasesByClient = new WeakMap<pg.PoolClient, Database>();
+  db.transaction = async (callback, config) => {
+    const client = await pool.connect();
+    const clientDatabase = databasesByClient.get(client) ?? wrapClient(client);
+    databasesByClient.set(client, clientDatabase);
+    try {
+      return await clientDatabase.transaction(callback, config);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
 }
 
 /** For a statement that always returns a row, such as `INSERT … RETURNING`. */

@@ -4,7 +4,7 @@ import type pg from 'pg';
 import type { Logger } from 'pino';
 import { createWorkerLogger } from '../jobs/worker-logger';
 import { MIGRATIONS_DIRECTORY } from '../paths';
-import { createDatabase } from './client';
+import { wrapClient } from './client';
 
 /** The advisory lock lets several instances start at the same time. */
 export async function migrateDatabase(pool: pg.Pool, logger: Logger): Promise<void> {
@@ -12,7 +12,7 @@ export async function migrateDatabase(pool: pg.Pool, logger: Logger): Promise<vo
   try {
     await client.query(`SELECT pg_advisory_lock(hashtext('daytile.migrate'))`);
     await runMigrations({ pgPool: pool, logger: createWorkerLogger(logger) });
-    await migrate(createDatabase(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
+    await migrate(wrapClient(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
   } finally {
     // Closing the connection releases the lock.
     client.release(true);

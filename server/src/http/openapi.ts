@@ -60,7 +60,7 @@ function describeResponses(route: Route): Record<string, ResponseConfig> {
 
 function describeOperation(route: Route): RouteConfig {
   const { method, path, operationId, summary, params, query, headers } = route;
-  const schema = route.multipartBody ?? route.body;
+  const schema = route.multipartBody ?? route.documentedBody ?? route.body;
   const bodyType = route.multipartBody
     ? 'multipart/form-data'
     : (route.bodyType ?? 'application/json');

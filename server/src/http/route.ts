@@ -43,6 +43,8 @@ export interface Route<
   /** Keys are lower-case header names. */
   headers?: Headers;
   body?: Body;
+  /** Replaces `body` in the OpenAPI document when the handler validates parts of it itself. */
+  documentedBody?: z.ZodType;
   /** Defaults to JSON. */
   bodyType?: 'application/json' | 'application/x-www-form-urlencoded';
   /** Defaults to 64 KiB. */

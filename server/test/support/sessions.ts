@@ -6,6 +6,8 @@ import type { TestServer } from './test-server';
 
 export const TEST_PASSWORD = 'correct horse battery';
 
+type ReachableServer = Pick<TestServer, 'url' | 'anonymous'>;
+
 export interface EmailAccount extends Session, ApiClient {
   email: string;
 }
@@ -16,7 +18,7 @@ export function createUniqueEmail(): string {
 
 /** Signs up through the API; the account has a password and is not onboarded. */
 export async function signUp(
-  server: TestServer,
+  server: ReachableServer,
   email = createUniqueEmail(),
 ): Promise<EmailAccount> {
   const response = await server.anonymous
@@ -26,10 +28,10 @@ export async function signUp(
   return { email, ...session, ...createApiClient(server.url, session.accessToken) };
 }
 
-export function signIn(server: TestServer, email: string, password = TEST_PASSWORD): Test {
+export function signIn(server: ReachableServer, email: string, password = TEST_PASSWORD): Test {
   return server.anonymous.post('/auth/email', { intent: 'sign-in', email, password });
 }
 
-export function refreshTokens(server: TestServer, refreshToken: string): Test {
+export function refreshTokens(server: ReachableServer, refreshToken: string): Test {
   return server.anonymous.post('/auth/refresh', { refreshToken });
 }

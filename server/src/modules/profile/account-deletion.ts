@@ -5,6 +5,7 @@ import type { Dependencies } from '../../dependencies';
 import { lockUser } from '../auth/accounts';
 import { enqueueGrantRevocation } from '../auth/oidc/revocation';
 import { revokeUserTokens } from '../auth/sessions';
+import { removeUserFromLedgers } from '../ledgers/account-deletion';
 
 const ERASED_USER_FIELDS = {
   subject: null,
@@ -20,6 +21,7 @@ export async function deleteAccount({ db, clock }: Dependencies, userId: string)
   const now = clock.getNow();
   await db.transaction(async (transaction) => {
     const user = await lockUser(transaction, userId);
+    await removeUserFromLedgers(transaction, userId, now);
     await revokeUserTokens(transaction, userId);
     // Releases the user's receipts, which a new account can then restore.
     await transaction.delete(purchases).where(eq(purchases.userId, userId));

@@ -3,6 +3,8 @@ import { getFirstRow, type Transaction } from '../../db/client';
 import { users, type User } from '../../db/schema/users';
 import type { Dependencies } from '../../dependencies';
 import { lockUser } from '../auth/accounts';
+import { lockLedgersOfParticipant } from '../ledgers/lock';
+import { changeEmptyPersonalLedgerCurrency, createPersonalLedger } from '../ledgers/service';
 import { recordReferral } from '../referrals/service';
 import { formatProfile, type Onboarding, type Profile, type ProfileChanges } from './schemas';
 
@@ -30,6 +32,7 @@ export function completeOnboarding(
     const referredBy = await recordReferral(transaction, dependencies, user, onboarding);
     const changes = { displayName, defaultCurrency, timeZone, referredBy, onboardedAt: now };
     const onboardedUser = await updateUser(transaction, userId, changes);
+    await createPersonalLedger(transaction, userId, defaultCurrency, now);
     return formatProfile(onboardedUser, now);
   });
 }
@@ -41,8 +44,16 @@ export function updateProfile(
 ): Promise<Profile> {
   return db.transaction(async (transaction) => {
     const user = await lockUser(transaction, userId);
-    const isEmpty = Object.keys(changes).length === 0;
-    const updatedUser = isEmpty ? user : await updateUser(transaction, userId, changes);
-    return formatProfile(updatedUser, clock.getNow());
+    const {
+      displayName = user.displayName,
+      defaultCurrency = user.defaultCurrency,
+      timeZone = user.timeZone,
+    } = changes;
+    // Raises each ledger's version, so that the other members fetch the new name.
+    if (displayName !== user.displayName) await lockLedgersOfParticipant(transaction, userId);
+    if (defaultCurrency !== user.defaultCurrency)
+      await changeEmptyPersonalLedgerCurrency(transaction, userId, defaultCurrency);
+    const fields = { displayName, defaultCurrency, timeZone };
+    return formatProfile(await updateUser(transaction, userId, fields), clock.getNow());
   });
 }

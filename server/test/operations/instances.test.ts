@@ -1,0 +1,89 @@
+import type { Test } from 'supertest';
+import { expect, onTestFinished, test } from 'vitest';
+import { createTemporaryDatabase } from '../../dev/database';
+import type { Environment } from '../../src/config';
+import { runDueJobs } from '../../src/jobs/runner';
+import { AUTH_ADDRESS_LIMIT } from '../../src/modules/auth/rate-limits';
+import { createUniqueEmail, refreshTokens, signIn, signUp } from '../support/sessions';
+import { setUpTestServer, startTestServer, type TestServer } from '../support/test-server';
+
+const first = await setUpTestServer();
+
+async function startInstance(environment: Environment = {}): Promise<TestServer> {
+  const DATABASE_URL = first.dependencies.config.databaseUrl;
+  const instance = await startTestServer({ environment: { DATABASE_URL, ...environment } });
+  onTestFinished(instance.stop);
+  return instance;
+}
+
+async function blockAddress({ dependencies }: TestServer, address: string): Promise<void> {
+  await dependencies.rateLimiter.blockKey(AUTH_ADDRESS_LIMIT, address, 60);
+  onTestFinished(() => dependencies.rateLimiter.resetKey(AUTH_ADDRESS_LIMIT, address));
+}
+
+function signInFrom(server: TestServer, forwardedFor: string): Test {
+  return signIn(server, createUniqueEmail()).set('X-Forwarded-For', forwardedFor);
+}
+
+test('three instances can migrate an empty database at the same time', async () => {
+  const database = await createTemporaryDatabase();
+  onTestFinished(database.drop);
+
+  const instances = await Promise.all(
+    [1, 2, 3].map(() => startInstance({ DATABASE_URL: database.url })),
+  );
+  const responses = await Promise.all(instances.map(({ anonymous }) => anonymous.get('/health')));
+
+  expect(responses.map(({ status }) => status)).toEqual([200, 200, 200]);
+});
+
+test('instances share sessions', async () => {
+  const { refreshToken } = await signUp(first);
+
+  const response = await refreshTokens(await startInstance(), refreshToken);
+
+  expect(response.status).toBe(200);
+});
+
+test('instances share lockouts', async () => {
+  const second = await startInstance();
+  const email = createUniqueEmail();
+  for (let index = 0; index < 10; index++) await signIn(index % 2 ? first : second, email);
+
+  const response = await signIn(second, email);
+
+  expect(response.status).toBe(429);
+});
+
+test('a job runs on one instance only', async () => {
+  const second = await startInstance();
+  const { email } = await signUp(first);
+  await first.anonymous.post('/auth/reset', { email });
+
+  await Promise.all([runDueJobs(second.dependencies), runDueJobs(first.dependencies)]);
+
+  expect([...first.inbox.mails, ...second.inbox.mails]).toMatchObject([{ to: email }]);
+});
+
+test('without a trusted proxy, X-Forwarded-For is ignored', async () => {
+  await blockAddress(first, '127.0.0.1');
+
+  const response = await signInFrom(first, '203.0.113.7');
+
+  expect(response.status).toBe(429);
+});
+
+test.each([
+  ['203.0.113.7', '203.0.113.7', 429],
+  ['203.0.113.7', '198.51.100.1, 203.0.113.7', 429],
+  ['203.0.113.7', '203.0.113.7, 198.51.100.1', 401],
+  ['2001:db8:0:1::1', '2001:db8:0:1::2', 429],
+  ['2001:db8:0:1::1', '2001:db8:0:2::1', 401],
+])('behind one proxy with %s blocked, "%s" gets %i', async (address, forwardedFor, expected) => {
+  const instance = await startInstance({ TRUSTED_PROXY_COUNT: '1' });
+  await blockAddress(instance, address);
+
+  const response = await signInFrom(instance, forwardedFor);
+
+  expect(response.status).toBe(expected);
+});

@@ -1,0 +1,83 @@
+import { execFile } from 'node:child_process';
+import { cp, mkdir, mkdtemp, readFile, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { afterAll, expect, test } from 'vitest';
+import { createTemporaryDatabase } from '../../dev/database';
+import { DEV_ENVIRONMENT } from '../../dev/environment';
+import { buildServer, SERVER_DIRECTORY } from '../../scripts/build-server';
+import { createRandomToken } from '../../src/modules/auth/secrets';
+import { MIGRATIONS_DIRECTORY } from '../../src/paths';
+import { createApiClient } from '../support/api-client';
+import { startProductionServer } from '../support/production-server';
+import { signUp } from '../support/sessions';
+
+// The release is inside the package so that its imports resolve to the package's node_modules.
+await mkdir(path.join(SERVER_DIRECTORY, '.data'), { recursive: true });
+const releaseDirectory = await mkdtemp(path.join(SERVER_DIRECTORY, '.data/release-'));
+afterAll(() => rm(releaseDirectory, { recursive: true }));
+await cp(MIGRATIONS_DIRECTORY, path.join(releaseDirectory, 'migrations'), { recursive: true });
+const bundledPaths = await buildServer(path.join(releaseDirectory, 'dist'));
+const mainPath = path.join(releaseDirectory, 'dist/main.js');
+
+const database = await createTemporaryDatabase();
+afterAll(database.drop);
+const environment = {
+  DATABASE_URL: database.url,
+  PUBLIC_URL: 'https://api.daytile.test',
+  TOKEN_SECRET: createRandomToken(),
+  MEDIA_DIRECTORY: path.join(releaseDirectory, 'media'),
+  SMTP_URL: 'smtp://mail.daytile.test',
+};
+const { url, stop } = await startProductionServer(mainPath, environment);
+afterAll(() => stop());
+const server = { url, anonymous: createApiClient(url) };
+
+function runNode(scriptArguments: string[], env: NodeJS.ProcessEnv): Promise<{ stdout: string }> {
+  return promisify(execFile)(process.execPath, scriptArguments, { env });
+}
+
+test('the build bundles src/ and the domain package only', () => {
+  expect(bundledPaths).toContain('src/main.ts');
+  expect(bundledPaths.filter((bundledPath) => !/^(domain\/)?src\//.test(bundledPath))).toEqual([]);
+});
+
+test('the build contains no test login, development secret or fake receipt', async () => {
+  const bundle = await readFile(mainPath, 'utf8');
+
+  for (const text of [DEV_ENVIRONMENT.TOKEN_SECRET, 'fake-receipt'])
+    expect(bundle).not.toContain(text);
+});
+
+test('the production server accepts no fake purchase', async () => {
+  const account = await signUp(server);
+
+  const response = await account.post('/billing/purchases', { receipt: 'fake-receipt/lifetime/1' });
+
+  expect(response.body).toMatchObject({ status: 501, code: 'purchases_unavailable' });
+  expect((await account.get('/billing')).body).toMatchObject({ plan: 'trial', canPurchase: false });
+});
+
+test('plan:grant gives an account a plan', async () => {
+  const account = await signUp(server);
+  const commandPath = path.join(releaseDirectory, 'dist/cli/grant-plan.js');
+
+  await runNode([commandPath, account.email, 'monthly', '3'], { DATABASE_URL: database.url });
+
+  expect((await account.get('/billing')).body.plan).toBe('monthly');
+});
+
+test('the production server refuses to start with a weak TOKEN_SECRET', async () => {
+  const run = runNode([mainPath], { ...environment, TOKEN_SECRET: 'secret' });
+
+  await expect(run).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(/^TOKEN_SECRET/),
+  });
+});
+
+test('the production server exits with status 0 on SIGTERM', async () => {
+  const instance = await startProductionServer(mainPath, environment);
+
+  expect(await instance.stop()).toBe(0);
+});
