@@ -2,7 +2,11 @@ import type { ProblemCode } from './types';
 
 /** Failures that the device detects itself. */
 type DeviceErrorCode =
-  'network_unreachable' | 'storage_write_failed' | 'row_missing' | 'unexpected_response';
+  | 'download_failed'
+  | 'network_unreachable'
+  | 'signed_out'
+  | 'storage_write_failed'
+  | 'unexpected_response';
 
 export type ErrorCode = ProblemCode | DeviceErrorCode;
 
@@ -31,4 +35,18 @@ export class ApiError extends AppError {
 
 export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
   return error instanceof AppError && error.code === code;
+}
+
+/** Whether the same request would be refused again; 401, 408, 429 and 5xx can pass later. */
+export function isRefusalStatus(status: number): boolean {
+  return status >= 400 && status < 500 && ![401, 408, 429].includes(status);
+}
+
+/** A 4xx without a problem body comes from a proxy or a captive portal, not from the server. */
+export function isRefusal(error: unknown): error is ApiError {
+  return (
+    error instanceof ApiError &&
+    isRefusalStatus(error.status) &&
+    error.code !== 'unexpected_response'
+  );
 }

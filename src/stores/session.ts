@@ -1,6 +1,7 @@
 import type { CurrencyCode } from '@daytile/domain/currencies';
 
 import type { AuthProvider, Profile } from '@/api/types';
+import type { Language } from '@/i18n/language';
 
 /** `signed-in` guarantees a profile that has finished onboarding and a personal ledger. */
 export type SessionStatus = 'restoring' | 'signed-out' | 'onboarding' | 'signed-in';
@@ -16,7 +17,7 @@ export interface SessionActions {
   signInWithEmail(intent: 'sign-in' | 'sign-up', email: string, password: string): Promise<void>;
   /** Resolves to false when the user closes the browser or declines. */
   signInWithProvider(provider: AuthProvider): Promise<boolean>;
-  requestPasswordReset(email: string): Promise<void>;
+  requestPasswordReset(email: string, language?: Language): Promise<void>;
   completeOnboarding(fields: OnboardingFields): Promise<void>;
   updateProfile(changes: { displayName?: string; defaultCurrency?: CurrencyCode }): Promise<void>;
   /** Call it after a purchase. */

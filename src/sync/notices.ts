@@ -8,3 +8,5 @@ export type Notice =
   | { type: 'group-deleted'; ledgerName: string }
   | { type: 'storage-failed' }
   | { type: 'session-expired' };
+
+export type Notify = (notice: Notice) => void;

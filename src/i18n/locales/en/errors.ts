@@ -1,1 +1,85 @@
-export const errors = {} as const;
+import type { ErrorCode } from '@/api/errors';
+
+export const errors = {
+  unknown: 'Something went wrong. Please try again.',
+  network_unreachable: 'Can’t connect. Check your connection and try again.',
+  unexpected_response: 'The server isn’t responding properly. Try again in a moment.',
+  download_failed:
+    'The download didn’t finish. Check your connection and free space, then try again.',
+  storage_write_failed: 'Couldn’t save on this phone. Free up some space and try again.',
+  signed_out: 'You’ve been signed out. Please sign in again.',
+
+  internal_error: 'Something went wrong on our side. Try again in a moment.',
+  unavailable: 'The server is unavailable right now. Try again in a moment.',
+  invalid_request: 'Some of this isn’t valid. Check it and try again.',
+  payload_too_large: 'This is too large to send.',
+  rate_limited: 'Too many attempts. Wait a little and try again.',
+  route_not_found: 'Update Daytile to use this feature.',
+  idempotency_key_reused: 'This change couldn’t be sent. Please try again.',
+  id_conflict: 'This couldn’t be saved. Please enter it again.',
+  forbidden: 'You don’t have permission to change this.',
+
+  unauthenticated: 'Please sign in again.',
+  invalid_refresh_token: 'Please sign in again.',
+  invalid_credentials: 'The email or password is incorrect.',
+  email_taken: 'This email already has an account. Sign in instead.',
+  provider_not_configured: 'This sign-in option isn’t available. Choose another one.',
+  provider_refused: 'The sign-in wasn’t approved. Please try again.',
+  provider_unreachable: 'Can’t reach the sign-in service. Try again in a moment.',
+  onboarding_required: 'Finish setting up your profile first.',
+  unknown_referral_code: 'We couldn’t find that referral code. Check it or leave it empty.',
+
+  access_expired: 'Your access has ended. Choose a plan to keep adding.',
+  invalid_receipt: 'The purchase couldn’t be confirmed. Try restoring it.',
+  purchase_already_claimed: 'This purchase belongs to another account.',
+  purchases_unavailable: 'Purchases aren’t available right now.',
+
+  ledger_not_found: 'You’re no longer in this group.',
+  ledger_limit: 'You’re in as many groups as possible. Leave one first.',
+  not_a_group: 'This only works for groups.',
+  invite_code_unknown: 'No group has this code. Check it and try again.',
+  invite_code_expired: 'Code expired — ask for a new one',
+  join_locked: 'Too many wrong codes. Joining is locked for 15 minutes.',
+  group_full: 'This group is full. A group holds up to 10 people.',
+  already_member: 'You’re already in this group.',
+  member_not_found: 'This person is no longer in the group.',
+  user_not_member: 'The person you chose isn’t in this group.',
+  owner_cannot_leave: 'Transfer ownership or delete the group before leaving.',
+
+  amount_range: 'Enter an amount above 0, up to 999,999,999,999.',
+  amount_precision: 'This amount has too many decimals for its currency.',
+  row_deleted: 'This has been deleted.',
+  expense_not_found: 'This expense has been deleted.',
+  settlement_not_found: 'This payment has been deleted.',
+  category_not_found: 'This category has been deleted.',
+  category_foreign: 'This category belongs to another ledger.',
+  category_limit: 'This ledger already has 200 categories. Delete one first.',
+  category_protected: '“Other” can’t be deleted.',
+  recurring_not_found: 'This recurring expense has been deleted.',
+  rule_limit: 'This ledger already has 200 recurring expenses. Delete one first.',
+  end_before_start: 'The end date can’t be before the start date.',
+  author_departed: 'The person who set this up has left the group. Create a new one instead.',
+
+  media_forbidden: 'This photo or video belongs to another entry.',
+  media_not_found: 'This photo or video is no longer available.',
+  media_poster_missing: 'This video has no preview. Choose it again.',
+  media_unreadable: 'This file can’t be read. Choose another one.',
+  media_type_unsupported: 'This kind of file isn’t supported. Choose a photo or a video.',
+  media_size_limit: 'This file is too large. The limit is 100 MB.',
+  media_pixel_limit: 'This photo is too large. Choose a smaller one.',
+  media_duration_limit: 'Videos can be up to 60 seconds long.',
+  media_quota_exceeded: 'Your photo storage is full. Remove some photos or videos first.',
+  server_storage_full: 'The server can’t store files right now. Try again later.',
+
+  import_size_limit:
+    'The file is too large. The limit is 20 MB, measured unpacked for an Excel file. Split it and import each part.',
+  import_row_limit: 'The file has more than 100,000 rows. Split it and import each part.',
+  import_file_type:
+    'Choose a CSV or .xlsx file. Unpack a ZIP first, and save an older or password-protected Excel file as a plain .xlsx.',
+  import_encoding: 'The text in this file can’t be read. Save it as “CSV UTF-8” and try again.',
+  import_csv_syntax:
+    'A quotation mark in this file is never closed. Open it in a spreadsheet app and save it again.',
+  import_unreadable: 'This Excel file is damaged. Save it again or export it as CSV.',
+  import_empty: 'This file has no rows to import.',
+  import_ambiguous: 'Answer the question about this file first.',
+} as const satisfies Record<ErrorCode | 'unknown', string>;

@@ -1,0 +1,7 @@
+import type { Recurring } from '@/api/types';
+
+import { useAccountState } from './useAccountState';
+
+export function useRules(ledgerId: string): Recurring[] {
+  return useAccountState((_, view) => view.getRules(ledgerId));
+}
