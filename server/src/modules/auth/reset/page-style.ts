@@ -3,12 +3,12 @@ export const PAGE_STYLE = `
 :root {
   color-scheme: light dark;
   --background: #F3F4F6; --card: #FFFFFF; --text: #111418; --muted: #5F6773;
-  --accent: #1668E3; --danger: #D12B2B; --tint1: #DCE9FD; --tint2: #A9C8F9; --tint3: #5E9BF2;
+  --accent: #1668E3; --danger: #D12B2B;
 }
 @media (prefers-color-scheme: dark) {
   :root {
     --background: #0F1114; --card: #1C1F24; --text: #F5F6F8; --muted: #9AA3AF;
-    --accent: #5E9BF2; --danger: #F87171; --tint1: #16294A; --tint2: #1B4384; --tint3: #1F62CC;
+    --accent: #5E9BF2; --danger: #F87171;
   }
 }
 * { box-sizing: border-box; margin: 0; }

@@ -5,9 +5,12 @@ import { PAGE_STYLE } from './page-style';
 
 export type ResetFormError = 'lengthError' | 'mismatchError';
 
-const LOGO = `<svg width="28" height="28" viewBox="0 0 28 28" aria-hidden="true">
-<rect width="13" height="13" rx="4" fill="var(--tint2)"/><rect x="15" width="13" height="13" rx="4" fill="var(--accent)"/>
-<rect y="15" width="13" height="13" rx="4" fill="var(--tint3)"/><rect x="15" y="15" width="13" height="13" rx="4" fill="var(--tint1)"/>
+const LOGO = `<svg width="32" height="32" viewBox="0 0 100 100" fill="#FFFFFF" aria-hidden="true">
+<rect width="100" height="100" rx="26" fill="#1668E3"/>
+<rect x="19.5" y="19.5" width="27" height="27" rx="8" opacity="0.45"/>
+<rect x="53.5" y="19.5" width="27" height="27" rx="8"/>
+<rect x="19.5" y="53.5" width="27" height="27" rx="8" opacity="0.75"/>
+<circle cx="67" cy="67" r="13.5" fill="#FFC94D"/>
 </svg>`;
 
 /** `title` and `content` are HTML. */
