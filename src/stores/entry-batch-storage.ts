@@ -22,8 +22,8 @@ export interface EntryBatch {
 export interface EntryBatchStorage {
   create(sources: readonly MediaSource[], fallbackDate: string | null): Promise<void>;
   load(): Promise<EntryBatch | null>;
-  /** Deletes the current item's files; resolves to null after the last item. */
-  advance(batch: EntryBatch): Promise<EntryBatch | null>;
+  /** Stores the next index and deletes the item's files; the last item ends the batch. */
+  completeCurrentItem(batch: EntryBatch): Promise<void>;
   discard(): Promise<void>;
   /** Null when the current item's files are missing. */
   getCurrentSource(batch: EntryBatch): MediaSource | null;
@@ -85,17 +85,12 @@ export function createEntryBatchStorage({
 
     load: () => values.read<EntryBatch>(VALUE_NAME),
 
-    async advance(batch) {
+    async completeCurrentItem(batch) {
       const item = batch.items[batch.index];
-      if (!item || batch.index === batch.items.length - 1) {
-        await discard();
-        return null;
-      }
-      const nextBatch = { ...batch, index: batch.index + 1 };
-      await values.write(VALUE_NAME, nextBatch);
+      if (!item || batch.index === batch.items.length - 1) return discard();
+      await values.write(VALUE_NAME, { ...batch, index: batch.index + 1 });
       await mediaFiles.deleteFile(item.fileName);
       await mediaFiles.deleteFile(item.previewFileName);
-      return nextBatch;
     },
 
     discard,

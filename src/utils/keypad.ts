@@ -34,6 +34,8 @@ export interface OperandLimits {
   maxFractionDigitCount: number;
 }
 
+export const RATE_LIMITS: OperandLimits = { maxIntegerDigitCount: 7, maxFractionDigitCount: 10 };
+
 export function getAmountLimits(currency: CurrencyCode): OperandLimits {
   return {
     maxIntegerDigitCount: MAX_AMOUNT.length,

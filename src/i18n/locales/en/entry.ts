@@ -80,7 +80,7 @@ export const entry = {
     notPositive: 'Enter a rate above zero',
     tooLong: 'A rate can’t have more digits',
   },
-  suggestion: { label: 'Usual amounts here', amount: 'Use {{amount}}' },
+  suggestion: { label: 'Usual here', amount: 'Use {{amount}}' },
   accessExpired: 'Adding expenses needs a plan',
   seePlans: 'See plans',
   deleteExpense: 'Delete expense',

@@ -83,7 +83,7 @@ export const entry: Translation<typeof english> = {
     notPositive: '0보다 큰 환율을 입력해 주세요',
     tooLong: '환율을 더 길게 입력할 수 없어요',
   },
-  suggestion: { label: '여기서 자주 쓴 금액', amount: '{{amount}} 입력' },
+  suggestion: { label: '자주 쓴 금액', amount: '{{amount}} 입력' },
   accessExpired: '지출을 추가하려면 플랜이 필요해요',
   seePlans: '플랜 보기',
   deleteExpense: '지출 삭제',

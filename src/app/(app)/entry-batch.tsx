@@ -1,0 +1,1 @@
+export { BatchEntryScreen as default } from '@/components/entry/BatchEntryScreen';
