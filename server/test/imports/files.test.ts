@@ -34,9 +34,12 @@ function createWorkbookWithSheetXml(sheetXml: string): Promise<Buffer> {
 describe('CSV', () => {
   test.each([
     ['a UTF-8 byte order mark', Buffer.from(`\uFEFF${TEXT}`)],
-    ['UTF-16LE and tabs', iconv.encode(TEXT.replaceAll(',', '\t'), 'utf-16le', { addBOM: true })],
-    ['UTF-16BE', iconv.encode(TEXT, 'utf-16be', { addBOM: true })],
-    ['CP949', iconv.encode(TEXT, 'cp949')],
+    [
+      'UTF-16LE and tabs',
+      Buffer.from(iconv.encode(TEXT.replaceAll(',', '\t'), 'utf-16le', { addBOM: true })),
+    ],
+    ['UTF-16BE', Buffer.from(iconv.encode(TEXT, 'utf-16be', { addBOM: true }))],
+    ['CP949', Buffer.from(iconv.encode(TEXT, 'cp949'))],
     ['decomposed Hangul', Buffer.from(TEXT.normalize('NFD'))],
     ['semicolons', Buffer.from(TEXT.replaceAll(',', ';'))],
     ['spaces after commas', Buffer.from(TEXT.replaceAll(',', ', '))],

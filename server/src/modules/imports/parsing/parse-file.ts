@@ -29,7 +29,8 @@ export interface ParsedRow extends TableRow {
 interface ParsedRows {
   /** While a question is open, `rows` is empty. */
   question: Question | null;
-  expenseSign: ExpenseSign;
+  /** Unknown until the amount column is. */
+  expenseSign?: ExpenseSign;
   rows: ParsedRow[];
 }
 
@@ -45,7 +46,7 @@ function parseRows(
   options: ParseOptions,
 ): ParsedRows {
   if (!hasRequiredColumns(layout.mapping)) {
-    return { question: { kind: 'columns' }, expenseSign: 'positive', rows: [] };
+    return { question: { kind: 'columns' }, rows: [] };
   }
   const sourceRows = readSourceRows(layout, ledgerCurrency);
   const { conventions, ambiguity } = inferConventions(sourceRows, layout.format, options);

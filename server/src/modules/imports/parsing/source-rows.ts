@@ -1,5 +1,6 @@
 import type { CurrencyCode } from '@daytile/domain/currencies';
 import { unescapeFormula } from '../../exports/formula-escape';
+import { cleanText } from '../text';
 import { type AmountReadings, parseAmountReadings } from './amounts';
 import { type ColumnField, getHeaderUnit, normalizeLabel } from './columns';
 import { parseCurrency } from './currencies';
@@ -22,15 +23,6 @@ const TOTAL_LABEL = /^((grand|sub)?total|sum$|합계|총계|총합|소계)/;
 
 function getCell({ cells }: TableRow, index: number | undefined): Cell {
   return index === undefined ? '' : (cells[index] ?? '');
-}
-
-/** PostgreSQL cannot store NUL or an unpaired surrogate. */
-function cleanText(cell: Cell): string {
-  return unescapeFormula(String(cell))
-    .replace(/[\0\ud800-\udfff]/gu, '')
-    .replace(/\r\n?/g, '\n')
-    .normalize('NFC')
-    .trim();
 }
 
 function findStructuralSkipReason(
@@ -61,7 +53,8 @@ export function readSourceRows(layout: Layout, ledgerCurrency: CurrencyCode): So
   const amountUnit = getHeaderUnit(headerCells[mapping.amount ?? -1]);
   const defaultCurrency = parseCurrency(amountUnit, ledgerCurrency) ?? ledgerCurrency;
   return dataRows.map((row) => {
-    const getText = (field: ColumnField): string => cleanText(getCell(row, mapping[field]));
+    const getText = (field: ColumnField): string =>
+      cleanText(unescapeFormula(String(getCell(row, mapping[field]))));
     const date = parseDateReadings(getCell(row, mapping.date));
     const amount = parseAmountReadings(getCell(row, mapping.amount));
     return {

@@ -1,0 +1,34 @@
+import { createReadStream, type ReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import { PassThrough, type Readable } from 'node:stream';
+import type { Logger } from 'pino';
+import yazl from 'yazl';
+
+/** Maps a path inside the archive to a path on disk. */
+export type ArchiveFiles = Map<string, string>;
+
+/** Opens one file at a time, and only as fast as the result is read. */
+export async function createArchiveStream(files: ArchiveFiles, logger: Logger): Promise<Readable> {
+  const archive = new yazl.ZipFile();
+  const output = new PassThrough();
+  const fail = (error: Error): void => void output.destroy(error);
+  let currentFile: ReadStream | undefined;
+  archive.on('error', fail).outputStream.pipe(output);
+  output.on('close', () => currentFile?.destroy());
+
+  for (const [archivePath, diskPath] of files) {
+    // One lost file must not keep a user from the rest of the data.
+    const stats = await stat(diskPath).catch((error: unknown) => {
+      logger.warn({ err: error }, 'media file left out of an export');
+    });
+    if (!stats) continue;
+    // Photos and videos are compressed already.
+    const options = { mtime: stats.mtime, size: stats.size, compress: false };
+    archive.addReadStreamLazy(archivePath, options, (provideStream) => {
+      currentFile = createReadStream(diskPath).on('error', fail);
+      provideStream(null, currentFile);
+    });
+  }
+  archive.end();
+  return output;
+}
