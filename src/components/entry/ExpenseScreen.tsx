@@ -36,9 +36,9 @@ export function ExpenseScreen(): ReactElement {
         <ListSkeleton />
       ) : (
         <EmptyState
-          illustration={status === 'error' ? 'error' : 'search'}
-          title={status === 'error' ? t('common:errorTitle') : t('missing.title')}
-          message={status === 'error' ? t('missing.loadFailed') : t('missing.message')}
+          illustration="search"
+          title={t('missing.title')}
+          message={t('missing.message')}
           action={{ label: t('common:actions.close'), onPress: navigateBack }}
         />
       )}

@@ -108,6 +108,5 @@ export const entry = {
   missing: {
     title: 'This expense is gone',
     message: 'It was deleted or moved to a ledger that you can’t see.',
-    loadFailed: 'This expense couldn’t be read from your phone’s storage.',
   },
 } as const;

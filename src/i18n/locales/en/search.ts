@@ -1,1 +1,37 @@
-export const search = {} as const;
+export const search = {
+  label: 'Search {{ledger}}',
+  placeholder: 'Note, place, category or amount',
+  clearQuery: 'Clear the search',
+  clearFilters: 'Clear filters',
+  showGrid: 'Show as a photo grid',
+  showList: 'Show as a list',
+  stillLoading: 'still loading',
+  incomplete: 'Part of your history isn’t on this phone yet. Connect to search all of it.',
+  filters: {
+    any: 'All',
+    period: 'Period',
+    category: 'Category',
+    member: 'Added by',
+    costType: 'Type',
+    media: 'Media',
+  },
+  periods: {
+    all: 'Any time',
+    thisWeek: 'This week',
+    thisMonth: 'This month',
+    lastMonth: 'Last month',
+    thisYear: 'This year',
+    lastYear: 'Last year',
+    from: 'From',
+    to: 'Until',
+  },
+  mediaTypes: { photo: 'With a photo', video: 'With a video', none: 'No photo or video' },
+  empty: {
+    title: 'Nothing to search yet',
+    message: 'Record an expense, then find it here by its note, place, category or amount.',
+  },
+  noResults: {
+    title: 'No matching expenses',
+    message: 'Try a shorter word, an exact amount or fewer filters.',
+  },
+} as const;

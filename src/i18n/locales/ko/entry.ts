@@ -58,13 +58,13 @@ export const entry: Translation<typeof english> = {
   },
   media: {
     add: '사진 추가',
-    titles: { photo: '사진', video: '동영상' },
-    options: { photo: '사진 옵션', video: '동영상 옵션' },
+    titles: { photo: '사진', video: '영상' },
+    options: { photo: '사진 옵션', video: '영상 옵션' },
     hasLocation: '위치 정보 있음',
     preparing: '준비 중',
     view: '전체 화면으로 보기',
     replace: '바꾸기',
-    remove: { photo: '사진 빼기', video: '동영상 빼기' },
+    remove: { photo: '사진 빼기', video: '영상 빼기' },
     removeLocation: '위치 정보 지우기',
     removeLocationHint: '이 지출이 지도에 표시되지 않아요',
     unreadable: '파일을 읽거나 저장하지 못했어요. 바꾸거나 빼 주세요.',
@@ -90,7 +90,7 @@ export const entry: Translation<typeof english> = {
   discard: {
     newTitle: '저장하지 않고 나갈까요?',
     newMessage: '입력한 내용이 사라져요.',
-    mediaMessage: '사진이나 동영상과 입력한 내용이 사라져요.',
+    mediaMessage: '사진이나 영상과 입력한 내용이 사라져요.',
     editTitle: '바꾼 내용을 버릴까요?',
     editMessage: '지출은 원래대로 남아요.',
     batchTitle: '남은 항목을 버릴까요?',
@@ -111,6 +111,5 @@ export const entry: Translation<typeof english> = {
   missing: {
     title: '지출을 찾을 수 없어요',
     message: '삭제되었거나 볼 수 없는 가계부로 옮겨졌어요.',
-    loadFailed: '휴대폰 저장 공간에서 이 지출을 읽지 못했어요.',
   },
 };
