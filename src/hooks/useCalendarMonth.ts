@@ -8,11 +8,12 @@ export function useCalendarMonth(
   { id, currency }: Ledger,
   month: string,
 ): ReturnType<typeof useMonthExpenses> & { calendar: CalendarMonth } {
-  const { status, expenses, retry } = useMonthExpenses(id, month);
+  const result = useMonthExpenses(id, month);
+  const { expenses } = result;
   const dayCovers = useDayCovers(id);
   const calendar = useMemo(
     () => buildCalendarMonth(expenses, dayCovers, currency),
     [expenses, dayCovers, currency],
   );
-  return { status, expenses, retry, calendar };
+  return { ...result, calendar };
 }

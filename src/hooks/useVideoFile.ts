@@ -1,17 +1,12 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import type { MediaFileSource } from './useMediaSource';
 import { useServices } from './useServices';
 
-export interface VideoSource {
-  uri: string;
-  /** Present when the file is on the server. */
-  headers?: Record<string, string>;
-}
-
 /** A remote video is downloaded first, so playback cannot outlast its access token. */
-export function useVideoFile(
-  { uri, headers }: VideoSource,
-  fileName: string,
-): { fileUri: string | null; hasFailed: boolean } {
+export function useVideoFile({ uri, headers, cacheKey: fileName }: MediaFileSource): {
+  fileUri: string | null;
+  hasFailed: boolean;
+} {
   const { fileTransfer } = useServices();
   const [download, setDownload] = useState({ fileUri: headers ? null : uri, hasFailed: false });
 

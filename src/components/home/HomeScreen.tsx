@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { BudgetBar } from '@/components/budget/BudgetBar';
 import { MonthGrid } from '@/components/calendar/MonthGrid';
 import { ExpenseCard } from '@/components/expenses/ExpenseCard';
 import { AppText } from '@/components/ui/AppText';
@@ -66,6 +67,9 @@ export function HomeScreen(): ReactElement {
         calendar={status === 'ready' ? calendar : null}
         currency={ledger.currency}
       />
+      <View style={styles.budget}>
+        <BudgetBar ledger={ledger} month={month} spentAmount={calendar.total} />
+      </View>
       <View style={styles.area} onLayout={measureArea}>
         {area && (
           <PeriodPager periodKey={month} onStep={homeMonth.stepMonth}>
@@ -99,6 +103,7 @@ export function HomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  budget: { paddingHorizontal: PAGE_MARGIN },
   area: { flex: 1, marginHorizontal: GRID_MARGIN, marginTop: 2, marginBottom: SECTION_GAP / 2 },
   card: {
     flex: 1,

@@ -35,7 +35,6 @@ export function MediaContent({ media, name, onPhotoTap }: MediaContentProps): Re
     <VideoPlayer
       key={`${source.uri} ${attemptCount}`}
       source={source}
-      fileName={media.key}
       label={label}
       onRetry={() => setAttemptCount(attemptCount + 1)}
     />

@@ -3,22 +3,22 @@ import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import type { MediaFileSource } from '@/hooks/useMediaSource';
 import { useThemeColors } from '@/hooks/useThemeColors';
-import { useVideoFile, type VideoSource } from '@/hooks/useVideoFile';
+import { useVideoFile } from '@/hooks/useVideoFile';
 import { MediaLoadError } from './MediaLoadError';
 
 export interface VideoPlayerProps {
-  source: VideoSource;
-  fileName: string;
+  source: MediaFileSource;
   label: string;
   /** Must mount the player again. */
   onRetry: () => void;
 }
 
-export function VideoPlayer({ source, fileName, label, onRetry }: VideoPlayerProps): ReactElement {
+export function VideoPlayer({ source, label, onRetry }: VideoPlayerProps): ReactElement {
   const { t } = useTranslation();
   const colors = useThemeColors();
-  const { fileUri, hasFailed } = useVideoFile(source, fileName);
+  const { fileUri, hasFailed } = useVideoFile(source);
   const player = useVideoPlayer(fileUri, (newPlayer) => {
     newPlayer.loop = true;
   });

@@ -28,7 +28,7 @@ export function ZoomablePhoto({ media, source, label, onTap }: ZoomablePhotoProp
       onTap={onTap}
       onSwipe={(direction) => direction === 'down' && navigateBack()}
     >
-      <View style={fitContainer(media.width / media.height, window)}>
+      <View style={fitContainer(Math.max(media.width, 1) / Math.max(media.height, 1), window)}>
         <MediaImage media={media} />
         <Image
           accessible

@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
+import { AppError } from '@/api/errors';
 import { showToast } from '@/components/ui/show-toast';
 import { ADD_BUTTON_OVERLAP, TAB_BAR_HEIGHT } from '@/constants/theme';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useNotices } from '@/hooks/useNotices';
 
 const TOAST_GAP = 8;
@@ -12,14 +14,15 @@ const NOTICE_DURATION_MS = 7000;
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  const { t } = useTranslation(['common', 'errors']);
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
 
   useNotices((notice) => {
     const viewAction = { label: t('actions.view'), onPress: () => router.push('/failed-changes') };
     showToast({
       message: t(`notices.${notice.type}`, {
         name: 'ledgerName' in notice ? notice.ledgerName : '',
-        reason: 'code' in notice ? t(`errors:${notice.code}`) : '',
+        reason: 'code' in notice ? getErrorMessage(new AppError(notice.code, notice.type)) : '',
       }),
       tone: 'ledgerName' in notice || notice.type === 'session-expired' ? 'info' : 'danger',
       action: notice.type === 'creation-failed' ? viewAction : undefined,
