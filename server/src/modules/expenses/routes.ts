@@ -4,6 +4,7 @@ import { idParamsSchema } from '../ledgers/fields';
 import { SUCCESS_STATUSES } from './outcomes';
 import { getExpense, listExpenses } from './queries';
 import {
+  batchEnvelopeSchema,
   batchInputSchema,
   batchResultSchema,
   expenseChangesSchema,
@@ -70,7 +71,8 @@ export const expenseRoutes = [
     path: '/expenses/batch',
     operationId: 'applyExpenseBatch',
     summary: 'Apply creations, edits and deletions in order, with one outcome each',
-    body: batchInputSchema,
+    body: batchEnvelopeSchema,
+    documentedBody: batchInputSchema,
     maxBodyBytes: MAX_BATCH_BYTES,
     response: batchResultSchema,
     handle: async ({ dependencies, user, body }) => ({

@@ -58,7 +58,7 @@ const editableFieldsSchema = z.object({
     .optional()
     .describe("The currency that fxRate converts to; fxRate is ignored unless it is the ledger's."),
   note: noteSchema.nullish(),
-  media: mediaInputSchema.nullish(),
+  media: z.union([mediaInputSchema, z.null()]).optional(),
   lat: z.number().min(-90).max(90).nullish(),
   lng: z.number().min(-180).max(180).nullish(),
   placeLabel: placeLabelSchema.nullish(),
