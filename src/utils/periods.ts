@@ -2,6 +2,7 @@ import {
   addDaysToDate,
   addMonthsToDate,
   formatLocalDate,
+  getMonthOfDate,
   getMonthRange,
   listMonthsInRange,
   parseLocalDate,
@@ -36,7 +37,7 @@ export function getPeriod(unit: PeriodUnit, date: string): Period {
       return { unit, from, to: addDaysToDate(from, 6) };
     }
     case 'month':
-      return { unit, ...getMonthRange(date.slice(0, 7)) };
+      return { unit, ...getMonthRange(getMonthOfDate(date)) };
     case 'year':
       return { unit, from: `${date.slice(0, 4)}-01-01`, to: `${date.slice(0, 4)}-12-31` };
   }
@@ -48,6 +49,10 @@ export function shiftPeriod({ unit, from }: Period, offset: number): Period {
 
 export function isDateInRange(date: string, { from, to }: DateRange): boolean {
   return date >= from && date <= to;
+}
+
+export function isSameRange(left: DateRange, right: DateRange): boolean {
+  return left.from === right.from && left.to === right.to;
 }
 
 export function countDaysInRange({ from, to }: DateRange): number {

@@ -10,7 +10,8 @@ const OCCURRENCES_PER_YEAR: Record<RecurrenceInterval, bigint> = {
   yearly: 1n,
 };
 
-export type RuleStatus = 'active' | 'paused' | 'ended';
+export const RULE_STATUSES = ['active', 'paused', 'ended'] as const;
+export type RuleStatus = (typeof RULE_STATUSES)[number];
 
 export interface ScheduledRule<T> {
   rule: T;

@@ -4,11 +4,6 @@ export const analytics = {
   units: { week: 'Week', month: 'Month', year: 'Year' },
   previous: { week: 'Previous week', month: 'Previous month', year: 'Previous year' },
   next: { week: 'Next week', month: 'Next month', year: 'Next year' },
-  backToCurrent: {
-    week: 'Back to this week',
-    month: 'Back to this month',
-    year: 'Back to this year',
-  },
   change: {
     less: '{{percent}}% less than {{baseline}}',
     more: '{{percent}}% more than {{baseline}}',
@@ -39,6 +34,7 @@ export const analytics = {
     clear: 'Paid by {{name}}. Clear filter',
   },
   expenses: 'Expenses',
+  loadError: 'These expenses aren’t on this phone yet. Check your connection and try again.',
   empty: {
     title: 'No spending in this period',
     message: 'Tap + to record an expense, or look at another period.',

@@ -12,6 +12,7 @@ export const recurring = {
     message: 'Add rent, subscriptions or a transit pass once. Each is recorded on its due date.',
   },
   expired: 'Your plan has ended. These keep recording, but adding one needs a plan.',
+  seePlans: 'See plans',
   form: {
     newTitle: 'New recurring expense',
     editTitle: 'Recurring expense',
@@ -31,10 +32,13 @@ export const recurring = {
     dueNow_one: 'Saving records {{count}} expense now, dated {{firstDate}}.',
     dueNow_other: 'Saving records {{count}} expenses now, from {{firstDate}} to {{lastDate}}.',
     nextDue: 'The next expense is recorded on {{date}}.',
+    dueToday: 'Saving records today’s expense.',
     futureOnly: 'Changes apply to future expenses only.',
     paused: 'Paused. Nothing is recorded until you resume, and the paused dates are skipped.',
     readOnly: 'Only {{name}} or the group’s owner can change this.',
+    ownerOnly: 'Only {{name}}, the group’s owner, can change this.',
     errors: {
+      incomplete: 'Check the marked fields',
       amountRequired: 'Enter an amount',
       categoryRequired: 'Choose a category',
       endBeforeStart: 'The end date can’t be before the start date',
@@ -44,6 +48,7 @@ export const recurring = {
   resume: 'Resume',
   pausedToast: '{{name}} is paused',
   resumedToast: '{{name}} is running again',
+  discard: { title: 'Discard your changes?', message: 'What you entered won’t be saved.' },
   deletion: {
     title: 'Delete “{{name}}”?',
     message: 'It stops repeating. Expenses that are already recorded stay.',
@@ -51,5 +56,6 @@ export const recurring = {
   notFound: {
     title: 'This recurring expense is gone',
     message: 'It was deleted, perhaps on another phone.',
+    action: 'Go back',
   },
 } as const;

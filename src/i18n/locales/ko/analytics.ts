@@ -7,7 +7,6 @@ export const analytics: Translation<typeof english> = {
   units: { week: '주간', month: '월간', year: '연간' },
   previous: { week: '이전 주', month: '이전 달', year: '이전 해' },
   next: { week: '다음 주', month: '다음 달', year: '다음 해' },
-  backToCurrent: { week: '이번 주로 가기', month: '이번 달로 가기', year: '올해로 가기' },
   change: {
     less: '{{baseline}}보다 {{percent}}% 덜 썼어요',
     more: '{{baseline}}보다 {{percent}}% 더 썼어요',
@@ -34,6 +33,7 @@ export const analytics: Translation<typeof english> = {
     clear: '{{name}} 결제. 필터 지우기',
   },
   expenses: '지출 내역',
+  loadError: '아직 이 휴대폰에 내려받지 못한 지출이에요. 연결을 확인하고 다시 시도해 주세요.',
   empty: {
     title: '이 기간에는 지출이 없어요',
     message: '+를 눌러 지출을 기록하거나 다른 기간을 살펴보세요.',

@@ -16,6 +16,7 @@ export const recurring: Translation<typeof english> = {
   },
   expired:
     '이용 기간이 끝났어요. 등록한 지출은 계속 기록되지만, 새로 추가하려면 이용권이 필요해요.',
+  seePlans: '이용권 보기',
   form: {
     newTitle: '새 반복 지출',
     editTitle: '반복 지출',
@@ -35,10 +36,13 @@ export const recurring: Translation<typeof english> = {
     dueNow_one: '저장하면 {{firstDate}} 지출 {{count}}건이 바로 기록돼요.',
     dueNow_other: '저장하면 {{firstDate}}부터 {{lastDate}}까지 {{count}}건이 바로 기록돼요.',
     nextDue: '다음 지출은 {{date}}에 기록돼요.',
+    dueToday: '저장하면 오늘 지출이 바로 기록돼요.',
     futureOnly: '바꾼 내용은 앞으로의 지출에만 적용돼요.',
     paused: '일시 정지 중이에요. 다시 시작해도 정지한 기간의 지출은 기록되지 않아요.',
     readOnly: '{{name}} 님이나 그룹장만 바꿀 수 있어요.',
+    ownerOnly: '그룹장인 {{name}} 님만 바꿀 수 있어요.',
     errors: {
+      incomplete: '표시된 항목을 확인해 주세요',
       amountRequired: '금액을 입력해 주세요',
       categoryRequired: '카테고리를 골라 주세요',
       endBeforeStart: '종료일은 시작일보다 빠를 수 없어요',
@@ -48,6 +52,7 @@ export const recurring: Translation<typeof english> = {
   resume: '다시 시작',
   pausedToast: '{{name}} 기록을 멈췄어요',
   resumedToast: '{{name}} 기록을 다시 시작했어요',
+  discard: { title: '작성한 내용을 버릴까요?', message: '입력한 내용은 저장되지 않아요.' },
   deletion: {
     title: '‘{{name}}’ 반복 지출을 삭제할까요?',
     message: '더 이상 반복되지 않아요. 이미 기록된 지출은 그대로 남아요.',
@@ -55,5 +60,6 @@ export const recurring: Translation<typeof english> = {
   notFound: {
     title: '없는 반복 지출이에요',
     message: '다른 휴대폰에서 삭제됐을 수 있어요.',
+    action: '돌아가기',
   },
 };

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { AnalyticsExpensesScreen } from '@/components/analytics/AnalyticsExpensesScreen';
+
+export default function AnalyticsExpensesRoute(): ReactElement {
+  return <AnalyticsExpensesScreen />;
+}

@@ -1,0 +1,63 @@
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Ledger } from '@/api/types';
+import { Avatar } from '@/components/ui/Avatar';
+import { IconButton } from '@/components/ui/IconButton';
+import { IconCircle } from '@/components/ui/IconCircle';
+import { OptionSheet } from '@/components/ui/OptionSheet';
+import { useMemberName } from '@/hooks/useMemberName';
+
+const AVATAR_SIZE = 36;
+
+export interface PayerFilterButtonProps {
+  ledger: Ledger;
+  /** Null for everyone. */
+  payerId: string | null;
+  onChange: (payerId: string | null) => void;
+}
+
+/** Departed members are offered too, because their expenses stay in the group. */
+export function PayerFilterButton({
+  ledger,
+  payerId,
+  onChange,
+}: PayerFilterButtonProps): ReactElement {
+  const { t } = useTranslation('analytics');
+  const getMemberName = useMemberName();
+  const [isOpen, setIsOpen] = useState(false);
+  const namesByUserId = new Map(
+    ledger.members.map(({ userId, displayName }) => [userId, displayName]),
+  );
+
+  return (
+    <>
+      <IconButton
+        icon={Users}
+        label={t('payer.filter')}
+        variant={payerId === null ? 'card' : 'accent'}
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={t('payer.filter')}
+        value={payerId}
+        onSelect={onChange}
+        options={[
+          {
+            value: null,
+            label: t('payer.everyone'),
+            leading: <IconCircle icon={Users} size={AVATAR_SIZE} />,
+          },
+          ...[...namesByUserId].map(([userId, name]) => ({
+            value: userId,
+            label: getMemberName(ledger, userId),
+            leading: <Avatar userId={userId} name={name} size={AVATAR_SIZE} />,
+          })),
+        ]}
+      />
+    </>
+  );
+}

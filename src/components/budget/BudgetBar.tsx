@@ -1,0 +1,54 @@
+import { toMinorUnits } from '@daytile/domain/money';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Ledger } from '@/api/types';
+import { Touchable } from '@/components/ui/Touchable';
+import { MIN_TARGET_SIZE } from '@/constants/theme';
+import { useMinorUnitsFormatter } from '@/hooks/useMinorUnitsFormatter';
+import { useMonthBudget } from '@/hooks/useMonthBudget';
+import { useToday } from '@/hooks/useToday';
+import { getBudgetUsage, getDailyAllowance } from '@/utils/budget';
+
+import { BudgetProgress } from './BudgetProgress';
+
+export interface BudgetBarProps {
+  ledger: Ledger;
+  month: string;
+  spentAmount: string;
+}
+
+/** What is left of the month's budget; nothing when the month has none. */
+export function BudgetBar({ ledger, month, spentAmount }: BudgetBarProps): ReactElement | null {
+  const { t } = useTranslation('budget');
+  const today = useToday();
+  const formatMinorUnits = useMinorUnitsFormatter(ledger.currency);
+  const { amount } = useMonthBudget(ledger.id, month);
+  if (amount === null) return null;
+
+  const usage = getBudgetUsage(
+    toMinorUnits(amount, ledger.currency),
+    toMinorUnits(spentAmount, ledger.currency),
+  );
+  const limit = formatMinorUnits(usage.limit);
+  const allowance = getDailyAllowance(usage.remaining, month, today);
+  const [caption, detail] =
+    usage.overspent > 0n
+      ? [t('limit', { limit }), t('over', { amount: formatMinorUnits(usage.overspent) })]
+      : [
+          t('leftOf', { remaining: formatMinorUnits(usage.remaining), limit }),
+          allowance === null ? null : t('perDay', { amount: formatMinorUnits(allowance) }),
+        ];
+
+  return (
+    <Touchable
+      label={[t('monthlyBudget'), caption, detail].filter(Boolean).join(', ')}
+      feedback="fade"
+      onPress={() => router.push('/budget')}
+      style={{ minHeight: MIN_TARGET_SIZE, justifyContent: 'center' }}
+    >
+      <BudgetProgress usage={usage} caption={caption} detail={detail} />
+    </Touchable>
+  );
+}

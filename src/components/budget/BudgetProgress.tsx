@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { XStack, YStack } from 'tamagui';
+
+import { AppText } from '@/components/ui/AppText';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useThemeColors } from '@/hooks/useThemeColors';
+import type { BudgetUsage } from '@/utils/budget';
+
+export interface BudgetProgressProps {
+  usage: BudgetUsage;
+  caption: string;
+  /** Shown at the right of `caption`. */
+  detail: string | null;
+  /** The bar's colour until the budget is exceeded; the accent by default. */
+  color?: string;
+}
+
+export function BudgetProgress({
+  usage,
+  caption,
+  detail,
+  color,
+}: BudgetProgressProps): ReactElement {
+  const colors = useThemeColors();
+  const isOverspent = usage.overspent > 0n;
+
+  return (
+    <YStack gap="$1.5">
+      <ProgressBar progress={usage.fillRatio} color={isOverspent ? colors.danger : color} />
+      <XStack justifyContent="space-between" columnGap="$2" flexWrap="wrap">
+        <AppText variant="caption" color="textMuted">
+          {caption}
+        </AppText>
+        {detail !== null && (
+          <AppText
+            variant={isOverspent ? 'captionStrong' : 'caption'}
+            color={isOverspent ? 'danger' : 'textMuted'}
+          >
+            {detail}
+          </AppText>
+        )}
+      </XStack>
+    </YStack>
+  );
+}

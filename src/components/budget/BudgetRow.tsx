@@ -1,0 +1,79 @@
+import type { CurrencyCode } from '@daytile/domain/currencies';
+import { toMinorUnits } from '@daytile/domain/money';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { YStack } from 'tamagui';
+
+import { AppText } from '@/components/ui/AppText';
+import { Touchable } from '@/components/ui/Touchable';
+import { useMinorUnitsFormatter } from '@/hooks/useMinorUnitsFormatter';
+import { getBudgetUsage } from '@/utils/budget';
+
+import { BudgetProgress } from './BudgetProgress';
+
+export interface BudgetRowProps {
+  title: string;
+  leading: ReactNode;
+  limitAmount: string;
+  /** In minor units. */
+  spent: bigint;
+  currency: CurrencyCode;
+  color?: string;
+  onPress?: () => void;
+}
+
+export function BudgetRow({
+  title,
+  leading,
+  limitAmount,
+  spent,
+  currency,
+  color,
+  onPress,
+}: BudgetRowProps): ReactElement {
+  const { t } = useTranslation('budget');
+  const formatMinorUnits = useMinorUnitsFormatter(currency);
+  const usage = getBudgetUsage(toMinorUnits(limitAmount, currency), spent);
+  const caption = t('spentOf', {
+    spent: formatMinorUnits(spent),
+    limit: formatMinorUnits(usage.limit),
+  });
+  const detail =
+    usage.overspent > 0n
+      ? t('over', { amount: formatMinorUnits(usage.overspent) })
+      : t('left', { amount: formatMinorUnits(usage.remaining) });
+
+  const content = (
+    <>
+      {leading}
+      <YStack flex={1} gap="$1.5">
+        <AppText weight="medium" numberOfLines={1}>
+          {title}
+        </AppText>
+        <BudgetProgress usage={usage} caption={caption} detail={detail} color={color} />
+      </YStack>
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      label={`${title}, ${caption}, ${detail}`}
+      feedback="highlight"
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 14,
+    paddingVertical: 12,
+  },
+});

@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Recurring } from '@/api/types';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { InlineMessage } from '@/components/ui/InlineMessage';
+import { ListSection } from '@/components/ui/ListSection';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useAccess } from '@/hooks/useAccess';
+import { useActiveLedger } from '@/hooks/useActiveLedger';
+import { useRules } from '@/hooks/useRules';
+import { useToday } from '@/hooks/useToday';
+import { RULE_STATUSES, scheduleRules } from '@/utils/recurring-rules';
+
+import { DeleteRuleSheet } from './DeleteRuleSheet';
+import { MonthlyTotalCard } from './MonthlyTotalCard';
+import { RuleRow } from './RuleRow';
+
+export function RecurringScreen(): ReactElement {
+  const { t } = useTranslation('recurring');
+  const today = useToday();
+  const ledger = useActiveLedger();
+  const rules = useRules(ledger.id);
+  const { hasAccess, requireAccess } = useAccess();
+  const [ruleToDelete, setRuleToDelete] = useState<Recurring | null>(null);
+  const scheduledRules = useMemo(() => scheduleRules(rules, today), [rules, today]);
+  const activeRules = scheduledRules
+    .filter(({ status }) => status === 'active')
+    .map(({ rule }) => rule);
+  const sections = RULE_STATUSES.map((status) => ({
+    status,
+    entries: scheduledRules.filter((entry) => entry.status === status),
+  })).filter(({ entries }) => entries.length > 0);
+  const isEmpty = rules.length === 0;
+  const addAction = {
+    label: t('add'),
+    icon: Plus,
+    onPress: () => {
+      if (requireAccess()) router.push('/recurring/new');
+    },
+  };
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={t('title')} trailing={!isEmpty && <IconButton {...addAction} />} />
+      }
+    >
+      {!hasAccess && (
+        <InlineMessage
+          tone="warning"
+          icon={Lock}
+          message={t('expired')}
+          action={{ label: t('seePlans'), onPress: () => router.push('/plan') }}
+        />
+      )}
+      {isEmpty ? (
+        <EmptyState
+          illustration="recurring"
+          title={t('empty.title')}
+          message={t('empty.message')}
+          action={addAction}
+        />
+      ) : (
+        <MonthlyTotalCard ledger={ledger} activeRules={activeRules} />
+      )}
+      {sections.map(({ status, entries }) => (
+        <ListSection key={status} title={t(`sections.${status}`)}>
+          {entries.map((entry) => (
+            <RuleRow
+              key={entry.rule.id}
+              scheduledRule={entry}
+              ledger={ledger}
+              onDelete={() => setRuleToDelete(entry.rule)}
+            />
+          ))}
+        </ListSection>
+      ))}
+      {ruleToDelete && (
+        <DeleteRuleSheet rule={ruleToDelete} onClose={() => setRuleToDelete(null)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import { canModifyRow } from '@daytile/domain/permissions';
+import { router } from 'expo-router';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Ledger, Recurring } from '@/api/types';
+import { AppText } from '@/components/ui/AppText';
+import { CategoryIcon } from '@/components/ui/CategoryIcon';
+import { ListRow } from '@/components/ui/ListRow';
+import { SwipeableRow, type SwipeAction } from '@/components/ui/SwipeableRow';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useExpenseCategory } from '@/hooks/useExpenseCategory';
+import { useMemberName } from '@/hooks/useMemberName';
+import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
+import { useProfile } from '@/hooks/useProfile';
+import { useToday } from '@/hooks/useToday';
+import type { ScheduledRule } from '@/utils/recurring-rules';
+
+import { useRulePause } from './useRulePause';
+
+export interface RuleRowProps {
+  scheduledRule: ScheduledRule<Recurring>;
+  ledger: Ledger;
+  onDelete: () => void;
+}
+
+export function RuleRow({
+  scheduledRule: { rule, status, nextDueDate },
+  ledger,
+  onDelete,
+}: RuleRowProps): ReactElement {
+  const { t } = useTranslation(['recurring', 'common']);
+  const today = useToday();
+  const profile = useProfile();
+  const category = useExpenseCategory(rule);
+  const { formatMoney } = useMoneyFormatter();
+  const { formatRelativeDate } = useDateFormatter();
+  const getMemberName = useMemberName();
+  const togglePause = useRulePause();
+
+  const amount = formatMoney(rule.amount, rule.currency);
+  const subtitle = [
+    t(`intervals.${rule.interval}`),
+    nextDueDate && t('nextDue', { date: formatRelativeDate(nextDueDate, today) }),
+    ledger.kind === 'group' && getMemberName(ledger, rule.payerId),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const pauseAction: SwipeAction = {
+    label: t(rule.paused ? 'resume' : 'pause'),
+    icon: rule.paused ? Play : Pause,
+    onPress: () => togglePause(rule),
+  };
+  const deleteAction: SwipeAction = {
+    label: t('common:actions.delete'),
+    icon: Trash,
+    isDestructive: true,
+    onPress: onDelete,
+  };
+  const actions = status === 'ended' ? [deleteAction] : [pauseAction, deleteAction];
+
+  return (
+    <SwipeableRow actions={canModifyRow(profile.id, rule, ledger) ? actions : []}>
+      <ListRow
+        title={rule.name}
+        subtitle={subtitle}
+        label={`${rule.name}, ${amount}, ${subtitle}`}
+        leading={<CategoryIcon category={category} size={40} />}
+        trailing={
+          <AppText
+            variant="bodyStrong"
+            color={status === 'active' ? 'text' : 'textMuted'}
+            align="right"
+            isTabular
+            style={{ maxWidth: '50%', letterSpacing: -0.4 }}
+          >
+            {amount}
+          </AppText>
+        }
+        onPress={() => router.push(`/recurring/${rule.id}`)}
+      />
+    </SwipeableRow>
+  );
+}
