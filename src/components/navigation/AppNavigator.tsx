@@ -24,6 +24,7 @@ export function AppNavigator(): ReactElement | null {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="capture" options={modalOptions} />
         <Stack.Screen name="entry" options={{ ...modalOptions, animation: 'fade' }} />
+        <Stack.Screen name="entry-batch" options={{ ...modalOptions, animation: 'fade' }} />
         <Stack.Screen name="media/[expenseId]" options={{ ...modalOptions, animation: 'fade' }} />
         <Stack.Screen name="share-month" options={modalOptions} />
         <Stack.Screen name="plan-prompt" options={modalOptions} />

@@ -47,7 +47,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         role="tab"
         label={t(labelKey)}
         aria-selected={isActive}
-        onPress={() => navigation.navigate(routeName)}
+        onPress={() => navigation.navigate(routeName, undefined, { merge: true })}
         style={styles.tab}
       >
         <Icon icon={icon} size={23} color={color} strokeWidth={isActive ? 2.1 : 1.8} />
