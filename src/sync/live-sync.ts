@@ -27,7 +27,7 @@ function needsSync(state: AccountState, previous: AccountState): boolean {
 
 /**
  * Syncs now, after each write, on foreground and on reconnect, and keeps a long poll open while the
- * app is active. `refreshAccount` runs at each (re)connection. Returns the function that stops it.
+ * app is active. `refreshAccount` runs at each (re)connection. Stops when the account closes or when the returned function is called.
  */
 export function startLiveSync(
   context: AccountContext,
@@ -96,9 +96,12 @@ export function startLiveSync(
   ];
   void connect();
 
-  return () => {
+  function stop(): void {
     clearInterval(dateTimer);
     unsubscribers.forEach((unsubscribe) => unsubscribe());
     connection.abort();
-  };
+  }
+
+  context.signal.addEventListener('abort', stop);
+  return stop;
 }
