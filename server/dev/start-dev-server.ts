@@ -14,6 +14,7 @@ import { DEV_ENVIRONMENT } from './environment';
 import { fakePurchaseVerifier } from './fake-purchase-verifier';
 import { createLocalOidcProvider } from './oidc-provider';
 import { createReturnUrlRouter } from './return-url';
+import { seedDatabase } from './seed/seed-database';
 import { startSmtpInbox, type ReceivedMail, type SmtpInbox } from './smtp-inbox';
 
 const DEFAULT_MEDIA_DIRECTORY = fileURLToPath(new URL('../.data/media', import.meta.url));
@@ -74,6 +75,7 @@ export async function startDevServer(options: DevServerOptions = {}): Promise<De
     purchaseVerifier: fakePurchaseVerifier,
   });
   const { dependencies } = runtime;
+  if (options.shouldSeed) await seedDatabase(dependencies);
 
   app.set('etag', false);
   app.use(cors({ exposedHeaders: ['Content-Disposition', 'Retry-After'], maxAge: 7200 }));

@@ -6,10 +6,13 @@ import { categoryRoutes } from './modules/categories/routes';
 import { changeRoutes } from './modules/changes/routes';
 import { dayCoverRoutes } from './modules/day-covers/routes';
 import { expenseRoutes } from './modules/expenses/routes';
+import { exportRoutes } from './modules/exports/routes';
 import { fxRoutes } from './modules/fx/routes';
 import { groupRoutes } from './modules/groups/routes';
 import { healthRoutes } from './modules/health/routes';
+import { importRoutes } from './modules/imports/routes';
 import { ledgerRoutes } from './modules/ledgers/routes';
+import { mediaRoutes } from './modules/media/routes';
 import { profileRoutes } from './modules/profile/routes';
 import { recurringRoutes } from './modules/recurring/routes';
 import { referralRoutes } from './modules/referrals/routes';
@@ -31,4 +34,7 @@ export const ROUTES: readonly Route[] = [
   ...budgetRoutes,
   ...settlementRoutes,
   ...fxRoutes,
+  ...mediaRoutes,
+  ...importRoutes,
+  ...exportRoutes,
 ];

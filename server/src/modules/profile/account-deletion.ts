@@ -6,6 +6,7 @@ import { lockUser } from '../auth/accounts';
 import { enqueueGrantRevocation } from '../auth/oidc/revocation';
 import { revokeUserTokens } from '../auth/sessions';
 import { removeUserFromLedgers } from '../ledgers/account-deletion';
+import { deleteUserMedia, removeUserMediaFiles } from '../media/account-deletion';
 
 const ERASED_USER_FIELDS = {
   subject: null,
@@ -17,11 +18,15 @@ const ERASED_USER_FIELDS = {
   referredBy: null,
 };
 
-export async function deleteAccount({ db, clock }: Dependencies, userId: string): Promise<void> {
+export async function deleteAccount(
+  { db, clock, config, logger }: Dependencies,
+  userId: string,
+): Promise<void> {
   const now = clock.getNow();
   await db.transaction(async (transaction) => {
     const user = await lockUser(transaction, userId);
     await removeUserFromLedgers(transaction, userId, now);
+    await deleteUserMedia(transaction, userId);
     await revokeUserTokens(transaction, userId);
     // Releases the user's receipts, which a new account can then restore.
     await transaction.delete(purchases).where(eq(purchases.userId, userId));
@@ -31,4 +36,8 @@ export async function deleteAccount({ db, clock }: Dependencies, userId: string)
       .where(eq(users.id, userId));
     await enqueueGrantRevocation(transaction, user);
   });
+  // The account is gone at this point; the media clean-up job retries a failed removal.
+  await removeUserMediaFiles(config.mediaDirectory, userId).catch((error: unknown) =>
+    logger.error({ err: error, userId }, 'removal of media files failed'),
+  );
 }
