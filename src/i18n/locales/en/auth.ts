@@ -1,1 +1,67 @@
-export const auth = {} as const;
+export const auth = {
+  tagline: 'Snap what you spend.\nSee your month at a glance.',
+  trialOffer: 'Everything is free for {{count}} days',
+  continueWith: {
+    kakao: 'Continue with Kakao',
+    google: 'Continue with Google',
+    apple: 'Continue with Apple',
+    email: 'Continue with email',
+  },
+  cancelled: 'Sign-in was cancelled. Try again or choose another way.',
+  intent: 'Sign in or create an account',
+  'sign-in': {
+    tab: 'I have an account',
+    title: 'Welcome back',
+    message: 'Your calendar is right where you left it.',
+    submit: 'Sign in',
+  },
+  'sign-up': {
+    tab: 'I’m new',
+    title: 'Create your account',
+    message: 'Your free trial starts now. No card needed.',
+    submit: 'Create account',
+  },
+  email: 'Email',
+  password: 'Password',
+  passwordHint: 'At least {{count}} characters',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  forgotPassword: 'Forgot your password?',
+  reset: {
+    title: 'Reset your password',
+    message: 'We’ll email you a link to choose a new one.',
+    submit: 'Send reset link',
+    sentTitle: 'Check your inbox',
+    sentMessage:
+      'If {{email}} has an account, a link is on its way. Look in spam if it doesn’t arrive.',
+    backToSignIn: 'Back to sign-in',
+  },
+  onboarding: {
+    step: 'Step {{stepNumber}} of {{stepCount}}',
+    profileTitle: 'Make it yours',
+    profileMessage: 'Two details and your calendar is ready.',
+    name: 'Your name',
+    nameHint: 'People in your groups see this name.',
+    currency: 'Currency',
+    currencyHint: 'Your totals use this currency. You can still record expenses in any other.',
+    referralCode: 'Friend’s code (optional)',
+    finish: 'Open my calendar',
+  },
+  permissions: {
+    title: 'Ready to snap',
+    message: 'Daytile asks only for what it uses.',
+    footnote: 'All three are optional, and you can change them later in your phone’s Settings.',
+    allow: 'Allow',
+    allowed: 'Allowed',
+    settings: 'Settings',
+    camera: { title: 'Camera', reason: 'To photograph what you buy.' },
+    photos: {
+      title: 'Photos',
+      reason: 'To use a photo you already took, with its date and place.',
+    },
+    notifications: {
+      title: 'Notifications',
+      reason: 'To remind you on days with nothing recorded.',
+    },
+  },
+} as const;

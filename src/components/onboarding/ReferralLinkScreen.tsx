@@ -1,0 +1,15 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { usePreferences } from '@/hooks/usePreferences';
+
+/** Keeps the code of a referral link until Onboarding offers it. */
+export function ReferralLinkScreen(): ReactElement {
+  const { code } = useLocalSearchParams<{ code?: string }>();
+  const setPreferences = usePreferences((preferences) => preferences.setPreferences);
+
+  useEffect(() => {
+    if (code) setPreferences({ pendingReferralCode: code });
+  }, [code, setPreferences]);
+
+  return <Redirect href="/" />;
+}
