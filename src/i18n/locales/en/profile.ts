@@ -1,1 +1,7 @@
-export const profile = {} as const;
+export const profile = {
+  account: 'Account',
+  recurring: 'Recurring',
+  categories: 'Categories',
+  budget: 'Budget',
+  importExport: 'Import & export',
+} as const;

@@ -1,1 +1,27 @@
-export const sync = {} as const;
+export const sync = {
+  title: 'Sync',
+  syncNow: 'Sync now',
+  lastSynced: 'Last synced {{date}}, {{time}}',
+  status: {
+    synced: 'Everything is saved',
+    offline: 'Offline',
+    unreachable: 'Can’t reach the server',
+    waiting_one: '{{count}} change to sync',
+    waiting_other: '{{count}} changes to sync',
+    failed_one: '{{count}} entry needs you',
+    failed_other: '{{count}} entries need you',
+  },
+  failed: {
+    title: 'Not synced',
+    message:
+      'These are safe on this phone, but the server didn’t accept them. Choose what to do with each.',
+    emptyTitle: 'Nothing needs you',
+    emptyMessage: 'If the server ever refuses an entry, it waits here so you don’t lose it.',
+    category: 'New category',
+    rule: 'New recurring expense',
+    settlement: 'Settle-up payment',
+    saveToPersonal: 'Save to Personal',
+    discardTitle: 'Discard this entry?',
+    discardMessage: 'It exists only on this phone, so it can’t be brought back.',
+  },
+} as const;
