@@ -1,1 +1,95 @@
-export const groups = {} as const;
+export const groups = {
+  title: 'Groups',
+  footnote: 'Everyone in a group sees its expenses and photos. Your Personal ledger stays private.',
+  empty: {
+    title: 'Keep one ledger together',
+    message:
+      'Start a group for your partner, family or roommates, or join theirs with a 6-digit code.',
+  },
+  name: 'Group name',
+  rename: 'Rename group',
+  tools: 'Group ledger',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  offline: 'You’re offline. Changing the group or its members needs a connection.',
+  loadFailed: 'Couldn’t load this month’s expenses.',
+  create: {
+    message: 'You’ll get a code to share with up to nine people.',
+    namePlaceholder: 'Our home',
+    currency: 'Currency',
+    currencyHint: 'The group’s totals use this currency. It can’t be changed later.',
+    submit: 'Create group',
+    offline: 'Creating a group needs a connection.',
+  },
+  join: {
+    message: 'Enter the 6-digit code from the group’s owner.',
+    submit: 'Join group',
+    locked: 'Too many wrong codes. Joining is locked for {{time}}.',
+    offline: 'Joining a group needs a connection.',
+  },
+  invite: {
+    code: 'Invite code',
+    copied: 'Code copied',
+    expiresIn_one: 'Expires within a day',
+    expiresIn_other: 'Expires in {{count}} days',
+    expired: 'The invite code has expired. Get a new one to invite someone.',
+    renew: 'Get a new code',
+    renewTitle: 'Replace the code?',
+    renewMessage: '{{code}} stops working. Everyone who has already joined stays.',
+    shareText: 'Join “{{name}}” on Daytile with the code {{code}}.\n{{link}}',
+  },
+  members: {
+    title: 'Members · {{memberCount}} of {{maxCount}}',
+    paidIn: 'Paid in {{month}}',
+    you: '{{name}} (you)',
+    owner: 'Owner',
+    joined: 'Joined {{date}}',
+    left: 'Left {{date}}',
+  },
+  settleUp: {
+    title: 'Even out {{month}}',
+    footnote: 'Split equally among the {{count}} people who were members that month.',
+    even: 'Everyone is even',
+    pays: '{{from}} pays {{to}}',
+    paid: '{{from}} paid {{to}}',
+    tapToRecord: 'Tap to mark as paid',
+    recordTitle: 'Mark as paid?',
+    recordMessage:
+      'This records that {{from}} paid {{to}} {{amount}}. If an expense changes later, only the difference shows.',
+    record: 'Mark as paid',
+    deleteTitle: 'Remove this payment?',
+    deleteMessage: 'The {{amount}} from {{from}} to {{to}} counts as unpaid again.',
+    delete: 'Remove payment',
+  },
+  transfer: {
+    action: 'Transfer ownership',
+    footnote: 'To leave this group, transfer ownership first.',
+    choose: 'Choose the new owner',
+    title: 'Make {{name}} the owner?',
+    message:
+      '{{name}} will manage the code, members and budget. You stay as a member and can change only your own expenses.',
+    confirm: 'Transfer',
+  },
+  remove: {
+    action: 'Remove from group',
+    title: 'Remove {{name}}?',
+    message:
+      '{{name}} loses access right away. Their past expenses stay, their recurring expenses pause, and the invite code changes.',
+    confirm: 'Remove',
+  },
+  leave: {
+    action: 'Leave group',
+    title: 'Leave “{{name}}”?',
+    message:
+      'You lose access to its expenses and photos. What you recorded stays in the group, and your recurring expenses pause.',
+    confirm: 'Leave',
+  },
+  delete: {
+    action: 'Delete group',
+    title: 'Delete “{{name}}”?',
+    message: 'This erases {{expenses}}, photos included, for {{names}}. It can’t be undone.',
+    allExpenses: 'all expenses',
+    transferInstead: 'Transfer ownership instead',
+    confirm: 'Delete for everyone',
+  },
+} as const;

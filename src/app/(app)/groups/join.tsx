@@ -1,0 +1,1 @@
+export { JoinGroupScreen as default } from '@/components/groups/JoinGroupScreen';
