@@ -15,7 +15,7 @@ export interface Entitlement {
   planExpiresAt: string | null;
 }
 
-function getAccessEndMs({ plan, trialEndsAt, planExpiresAt }: Entitlement): number {
+export function getAccessEndMs({ plan, trialEndsAt, planExpiresAt }: Entitlement): number {
   if (plan === 'lifetime') return Infinity;
   return Math.max(Date.parse(trialEndsAt), Date.parse(planExpiresAt ?? trialEndsAt));
 }

@@ -118,10 +118,19 @@ export const DEFAULT_CATEGORIES: Record<DefaultCategoryKey, DefaultCategory> = {
 };
 
 export const CATEGORY_COLORS = [
-  ...Object.values(DEFAULT_CATEGORIES).map(({ color }) => color),
+  '#EF4444',
+  '#F97316',
+  '#D97706',
+  '#65A30D',
+  '#10B981',
   '#0D9488',
+  '#06B6D4',
+  '#3B82F6',
   '#6366F1',
-];
+  '#8B5CF6',
+  '#EC4899',
+  '#6B7280',
+] as const;
 
 interface NamedCategory {
   name: string;

@@ -1,0 +1,1 @@
+export { FailedChangesScreen as default } from '@/components/failed-changes/FailedChangesScreen';
