@@ -1,1 +1,60 @@
-export const plan = {} as const;
+export const plan = {
+  title: 'Plan & stamps',
+  currentPlan: 'Your plan',
+  daysLeft_one: '{{count}} day left',
+  daysLeft_other: '{{count}} days left',
+  names: {
+    trial: 'Free trial',
+    monthly: 'Monthly',
+    lifetime: 'Lifetime',
+    expired: 'Ended',
+  },
+  details: {
+    monthly: 'Paid until {{date}}.',
+    lifetime: 'Everything is yours for good. Thank you!',
+    expired: 'Since {{date}}. You can still view, edit and export everything.',
+  },
+  choosePlan: 'Choose a plan',
+  periods: {
+    monthly: 'a month',
+    lifetime: 'once',
+  },
+  discount: '{{percent}}% off',
+  buy: {
+    monthly: 'Subscribe monthly',
+    lifetime: 'Buy Lifetime',
+  },
+  restore: 'Restore purchase',
+  restoreHint: 'Your store account has a plan. Restore it to use it here.',
+  offline: 'Purchases need a connection.',
+  outcomes: {
+    granted: 'You’re all set. Everything is unlocked.',
+    expired: 'That subscription has already ended.',
+    cancelled: 'Purchase cancelled. You weren’t charged.',
+    failed: 'The purchase didn’t go through. Please try again.',
+    unavailable: 'Purchases aren’t available right now.',
+    nothingToRestore: 'No purchase was found for this store account.',
+  },
+  stamps: {
+    title: 'Invite friends, pay less',
+    message: 'Each friend who joins takes {{percent}}% off Lifetime, until {{date}}.',
+    ended: 'Offer ended',
+    endedMessage: 'This offer ended on {{date}}.',
+    count: '{{stampCount}} of {{maxCount}} stamps',
+    earned: 'You’ve earned {{percent}}% off Lifetime',
+    yourCode: 'Your code',
+    copy: 'Copy your code',
+    share: 'Share your code',
+    shareText:
+      'I track my spending as a calendar of photos with Daytile. Try it with my code {{code}}.\n{{link}}',
+    loadFailed: 'Couldn’t load your stamps',
+  },
+  prompt: {
+    trialTitle: 'Your free trial has ended',
+    planTitle: 'Your plan has ended',
+    message:
+      'Choose a plan to keep adding expenses, recurring expenses and groups. Everything you recorded stays yours to view and export.',
+    seePlans: 'See plans',
+    notNow: 'Not now',
+  },
+} as const;

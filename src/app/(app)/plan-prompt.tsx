@@ -1,0 +1,1 @@
+export { PlanPromptScreen as default } from '@/components/plan/PlanPromptScreen';
