@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { AnalyticsExpensesScreen } from '@/components/analytics/AnalyticsExpensesScreen';
-
-export default function AnalyticsExpensesRoute(): ReactElement {
-  return <AnalyticsExpensesScreen />;
-}
+export { AnalyticsExpensesScreen as default } from '@/components/analytics/AnalyticsExpensesScreen';

@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { BudgetScreen } from '@/components/budget/BudgetScreen';
-
-export default function BudgetRoute(): ReactElement {
-  return <BudgetScreen />;
-}
+export { BudgetScreen as default } from '@/components/budget/BudgetScreen';

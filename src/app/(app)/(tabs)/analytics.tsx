@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { AnalyticsScreen } from '@/components/analytics/AnalyticsScreen';
-
-export default function AnalyticsRoute(): ReactElement {
-  return <AnalyticsScreen />;
-}
+export { AnalyticsScreen as default } from '@/components/analytics/AnalyticsScreen';

@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { MapScreen } from '@/components/map/MapScreen';
-
-export default function MapRoute(): ReactElement {
-  return <MapScreen />;
-}
+export { MapScreen as default } from '@/components/map/MapScreen';

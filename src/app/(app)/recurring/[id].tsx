@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { RuleScreen } from '@/components/recurring/RuleScreen';
-
-export default function RuleRoute(): ReactElement {
-  return <RuleScreen />;
-}
+export { RuleScreen as default } from '@/components/recurring/RuleScreen';

@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { RecurringScreen } from '@/components/recurring/RecurringScreen';
-
-export default function RecurringRoute(): ReactElement {
-  return <RecurringScreen />;
-}
+export { RecurringScreen as default } from '@/components/recurring/RecurringScreen';

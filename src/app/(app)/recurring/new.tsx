@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { NewRuleScreen } from '@/components/recurring/NewRuleScreen';
-
-export default function NewRuleRoute(): ReactElement {
-  return <NewRuleScreen />;
-}
+export { NewRuleScreen as default } from '@/components/recurring/NewRuleScreen';

@@ -1,0 +1,56 @@
+import { expect, test } from '../support/fixtures';
+import { SEED_USERS, switchLedger } from '../support/navigation';
+import { takeScreenshot } from '../support/screenshots';
+import { createExpense } from '../support/test-user';
+
+const CITY_HALL = { lat: 37.5665, lng: 126.978 };
+
+test('map of a household', async ({ page, signIn, t }) => {
+  await signIn(page, SEED_USERS.owner);
+  await switchLedger(page, 'Our home');
+  await page.getByRole('tab', { name: t('common:tabs.map') }).click();
+  await expect(page.getByTestId(/^marker:/).first()).toBeVisible();
+  await takeScreenshot(page, 'map');
+
+  await page
+    .getByTestId(/^marker:/)
+    .filter({ hasNotText: /\d/ })
+    .last()
+    .click();
+  await takeScreenshot(page, 'map-card');
+
+  await page.getByRole('button', { name: t('map:period.button', { period: '' }) }).click();
+  await takeScreenshot(page, 'map-period-sheet');
+
+  await page.getByRole('radio', { name: t('map:period.all'), exact: true }).click();
+  await page.getByRole('button', { name: t('common:actions.done') }).click();
+  await takeScreenshot(page, 'map-all-time');
+});
+
+test('map without locations, then with several at one spot', async ({
+  page,
+  createUser,
+  signIn,
+  t,
+}) => {
+  const user = await createUser();
+  await signIn(page, user);
+  await page.getByRole('tab', { name: t('common:tabs.map') }).click();
+  await expect(page.getByText(t('map:empty.title'))).toBeVisible();
+  await takeScreenshot(page, 'map-empty');
+
+  for (const note of ['Flat white', 'Croissant', 'Cold brew', 'Espresso']) {
+    await createExpense(user, { ...CITY_HALL, note });
+  }
+  await page.getByRole('button', { name: t('map:cluster', { count: 4 }) }).click();
+  await takeScreenshot(page, 'map-one-spot');
+});
+
+test('list on a device without a map', async ({ page, signIn, t }) => {
+  await page.addInitScript(() => Object.assign(globalThis, { DAYTILE_IS_MAP_AVAILABLE: false }));
+  await signIn(page, SEED_USERS.owner);
+  await switchLedger(page, 'Our home');
+  await page.getByRole('tab', { name: t('common:tabs.map') }).click();
+  await expect(page.getByText(t('map:unavailable'))).toBeVisible();
+  await takeScreenshot(page, 'map-list');
+});
