@@ -69,7 +69,7 @@ export async function createBrowserServices(): Promise<Services> {
       selectBillingOutcome,
     ),
     crashReporter: { reportError: console.error },
-    maps: fakeMaps,
+    maps: { ...fakeMaps, isAvailable: globalThis.DAYTILE_IS_MAP_AVAILABLE ?? true },
     CameraView: BrowserCameraView,
     DatePicker: BrowserDatePicker,
   };
