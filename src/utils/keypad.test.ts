@@ -4,6 +4,7 @@ import {
   applyKey,
   createKeypadState,
   evaluateExpression,
+  formatExpression,
   getAmountLimits,
   type KeypadKey,
   type KeypadState,
@@ -99,4 +100,8 @@ describe('adaptToCurrency', () => {
 
     expect(adaptToCurrency(state, 'KRW', 'USD').expression).toBe('10+5');
   });
+});
+
+test('formatExpression uses the separators of the locale', () => {
+  expect(formatExpression('1086.4+2-3.', { decimal: ',', group: '.' })).toBe('1.086,4 + 2 − 3,');
 });
