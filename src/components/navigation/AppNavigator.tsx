@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { ReminderScheduler } from '@/components/settings/ReminderScheduler';
 import { useSession } from '@/hooks/useSession';
 
 /** No screen uses a native modal presentation: on iOS it would cover the sheets. */
@@ -18,6 +19,7 @@ export function AppNavigator(): ReactElement | null {
   if (!isSignedIn) return null;
   return (
     <BottomSheetModalProvider>
+      <ReminderScheduler />
       <Stack
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
       >
