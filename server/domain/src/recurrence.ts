@@ -54,6 +54,26 @@ export function getNextDueDate(schedule: Schedule, today: string): string | null
   return null;
 }
 
+/**
+ * The `lastGeneratedDate` of a rule that changes on `effectiveDate`. A resumed rule skips its paused
+ * period, and a rescheduled rule that has generated before skips the new schedule's past dates.
+ */
+export function getLastGeneratedDateAfterChange(
+  previous: Schedule,
+  next: Schedule,
+  effectiveDate: string,
+): string | null {
+  const isResumed = previous.paused && !next.paused;
+  const isRescheduled =
+    previous.interval !== next.interval ||
+    previous.startDate !== next.startDate ||
+    previous.endDate !== next.endDate;
+  const shouldSkipPastDates = isResumed || (isRescheduled && previous.lastGeneratedDate !== null);
+  return shouldSkipPastDates
+    ? getLastGeneratedDateOnResume(previous, effectiveDate)
+    : previous.lastGeneratedDate;
+}
+
 /** The `lastGeneratedDate` that makes a rule resumed on `resumeDate` skip its paused period. */
 export function getLastGeneratedDateOnResume(
   { lastGeneratedDate }: Schedule,
