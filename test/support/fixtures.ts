@@ -72,8 +72,8 @@ export const test = base.extend<TestFixtures, ProjectOptions & { workerServer: T
     await Promise.all(contexts.map((context) => context.close()));
   },
 
-  t: async ({ locale = 'en' }, use) => {
-    await use(i18n.getFixedT(locale) as TestFixtures['t']);
+  t: async ({ locale }, use) => {
+    await use(i18n.getFixedT(locale ?? 'en') as TestFixtures['t']);
   },
 
   createUser: async ({ server }, use) => {
