@@ -72,8 +72,7 @@ export function defineRoute<
   Result extends OptionalSchema = undefined,
   IsPublic extends boolean = false,
 >(route: Route<Params, Query, Headers, Body, Result, IsPublic>): Route {
-  // The router parses each input with this route's own schemas before it calls `handle`.
-  return route as unknown as Route;
+  return route;
 }
 
 export function getSuccessStatus({ status, response, rawResponseTypes }: Route): number {

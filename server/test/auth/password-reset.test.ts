@@ -3,8 +3,16 @@ import { expect, test } from 'vitest';
 import type { ReceivedMail } from '../../dev/smtp-inbox';
 import { runDueJobs } from '../../src/jobs/runner';
 import { createLogger } from '../../src/logger';
+import { signInWithEmail } from '../../src/modules/auth/email';
+import { createSession } from '../../src/modules/auth/sessions';
 import { retryFailedJobs } from '../support/jobs';
-import { createUniqueEmail, refreshTokens, signIn, signUp } from '../support/sessions';
+import {
+  createUniqueEmail,
+  refreshTokens,
+  signIn,
+  signUp,
+  TEST_PASSWORD,
+} from '../support/sessions';
 import { setUpTestServer } from '../support/test-server';
 
 const NEW_PASSWORD = 'a brand new password';
@@ -46,6 +54,15 @@ test('a reset ends all sessions', async () => {
 
   expect((await account.get('/profile')).status).toBe(401);
   expect((await refreshTokens(server, account.refreshToken)).status).toBe(401);
+});
+
+test('a sign-in that verified the old password before the reset gets no session', async () => {
+  const { email } = await signUp(server);
+  const user = await signInWithEmail(server.dependencies, { email, password: TEST_PASSWORD });
+
+  await submitForm(await requestResetLink(email));
+
+  await expect(createSession(server.dependencies, user)).rejects.toMatchObject({ status: 401 });
 });
 
 test('opening the link does not use it up', async () => {

@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import type pg from 'pg';
 import { afterAll, expect, test, vi } from 'vitest';
 import { createTemporaryDatabase } from '../../dev/database';
 import { createDatabase, createPool } from '../../src/db/client';
@@ -33,7 +34,7 @@ test('answers 503, not 401, during an outage and recovers after it', async () =>
 
 test('a connection that is lost before BEGIN returns its slot to the pool', async () => {
   const pool = createPool(database.url, 1, logger);
-  pool.once('acquire', (client) => void client.end());
+  pool.once('acquire', (client: pg.Client) => void client.end());
 
   const transaction = createDatabase(pool).transaction((executor) =>
     executor.execute(sql`SELECT 1`),

@@ -5,12 +5,13 @@ import { promisify } from 'node:util';
 import { afterAll, expect, test } from 'vitest';
 import { createTemporaryDatabase } from '../../dev/database';
 import { DEV_ENVIRONMENT } from '../../dev/environment';
+import { SEED_LOGINS, SEED_PASSWORD } from '../../dev/seed/logins';
 import { buildServer, SERVER_DIRECTORY } from '../../scripts/build-server';
 import { createRandomToken } from '../../src/modules/auth/secrets';
 import { MIGRATIONS_DIRECTORY } from '../../src/paths';
 import { createApiClient } from '../support/api-client';
 import { startProductionServer } from '../support/production-server';
-import { signUp } from '../support/sessions';
+import { signIn, signUp } from '../support/sessions';
 
 // The release is inside the package so that its imports resolve to the package's node_modules.
 await mkdir(path.join(SERVER_DIRECTORY, '.data'), { recursive: true });
@@ -45,8 +46,19 @@ test('the build bundles src/ and the domain package only', () => {
 test('the build contains no test login, development secret or fake receipt', async () => {
   const bundle = await readFile(mainPath, 'utf8');
 
-  for (const text of [DEV_ENVIRONMENT.TOKEN_SECRET, 'fake-receipt'])
+  for (const text of [
+    SEED_LOGINS.owner.email,
+    SEED_PASSWORD,
+    DEV_ENVIRONMENT.TOKEN_SECRET,
+    'fake-receipt',
+  ])
     expect(bundle).not.toContain(text);
+});
+
+test('the production server refuses the test login', async () => {
+  const response = await signIn(server, SEED_LOGINS.owner.email, SEED_PASSWORD);
+
+  expect(response.body.code).toBe('invalid_credentials');
 });
 
 test('the production server accepts no fake purchase', async () => {

@@ -6,6 +6,7 @@ import { users, type User } from '../../db/schema/users';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
 import { formatProfile } from '../profile/schemas';
+import { lockUser } from './accounts';
 import type { Session } from './schemas';
 import { signTokenPair, verifyToken } from './tokens';
 
@@ -22,10 +23,13 @@ async function formatSession(
 
 export async function createSession(dependencies: Dependencies, user: User): Promise<Session> {
   const expiresAt = addDays(dependencies.clock.getNow(), SESSION_IDLE_DAY_COUNT);
-  const rows = await dependencies.db
-    .insert(sessions)
-    .values({ userId: user.id, expiresAt })
-    .returning();
+  const rows = await dependencies.db.transaction(async (transaction) => {
+    // A sign-in that verified the old password during a reset must not outlive the reset.
+    const { passwordHash } = await lockUser(transaction, user.id);
+    if (passwordHash !== user.passwordHash)
+      throw new ApiError(401, 'invalid_credentials', 'password changed during the sign-in');
+    return transaction.insert(sessions).values({ userId: user.id, expiresAt }).returning();
+  });
   return formatSession(dependencies, getFirstRow(rows), user);
 }
 

@@ -47,7 +47,7 @@ export async function postForm(
   }).catch(() => null);
   if (!response || response.status >= 500 || response.status === 429)
     throw createUnreachableError(url);
-  const body = await response.json().catch(() => null);
+  const body: unknown = await response.json().catch(() => null);
   return { isSuccess: response.ok, status: response.status, body };
 }
 
