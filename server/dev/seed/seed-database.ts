@@ -85,7 +85,7 @@ export async function seedDatabase(
       id: await createHousehold(dependencies, { owner, member }, range),
       name: 'household',
       timeline: createTimeline(range, HOUSEHOLD_DAY_PATTERN, purchases),
-      getAuthor: ({ note }) => (note.length % 2 === 1 ? owner : member),
+      getAuthor: ({ note }) => (note.length % 2 === 0 ? owner : member),
     }),
     createPersonalExpenses(dependencies, owner, range, purchases),
     createPersonalExpenses(dependencies, expiredUser, range, purchases),

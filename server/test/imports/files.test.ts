@@ -41,6 +41,7 @@ describe('CSV', () => {
     ['UTF-16BE', Buffer.from(iconv.encode(TEXT, 'utf-16be', { addBOM: true }))],
     ['CP949', Buffer.from(iconv.encode(TEXT, 'cp949'))],
     ['decomposed Hangul', Buffer.from(TEXT.normalize('NFD'))],
+    ['no-break spaces', Buffer.from(TEXT.replaceAll(' ', '\u00A0'))],
     ['semicolons', Buffer.from(TEXT.replaceAll(',', ';'))],
     ['spaces after commas', Buffer.from(TEXT.replaceAll(',', ', '))],
     ['CRLF and empty rows', Buffer.from(LINES.join('\r\n,,,\r\n\r\n'))],
@@ -48,6 +49,15 @@ describe('CSV', () => {
   ])('reads a file with %s like a clean one', async (_description, file) => {
     expect(await parseResults(file)).toMatchObject(EXPECTED_RECORDS);
   });
+
+  test.each(['utf-8', 'cp1252'])(
+    'reads a short %s file with one accented letter',
+    async (encoding) => {
+      const file = iconv.encode('Date,Category,Amount\n2025-07-21,Café,4500', encoding);
+
+      expect(await parseResults(Buffer.from(file))).toMatchObject([{ categoryName: 'Café' }]);
+    },
+  );
 
   test('tells a semicolon separator from decimal commas', async () => {
     const file = createCsv('DATE;AMOUNT', '2025-07-21;3,20', '2025-07-22;4,10');

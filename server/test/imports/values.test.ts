@@ -131,6 +131,12 @@ describe('amounts', () => {
     expect(results).toMatchObject([{ currency }]);
   });
 
+  test.each(['chf', 'CHF.', 'Fr.'])('reads the currency cell %s as CHF', async (text) => {
+    const results = await parseResults(createCsv('Date,Amount,Currency', `2025-07-21,5,${text}`));
+
+    expect(results).toMatchObject([{ currency: 'CHF' }]);
+  });
+
   test("takes the currency from the amount column's header", async () => {
     const results = await parseResults(createCsv('Date,Amount (GBP)', '2025-07-21,5'));
 

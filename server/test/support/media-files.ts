@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync, readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import {
   BufferTarget,
   EncodedPacket,
@@ -7,9 +9,10 @@ import {
   Output,
 } from 'mediabunny';
 import sharp, { type Sharp } from 'sharp';
-import type { Test } from 'supertest';
+import type { Response, Test } from 'supertest';
 import type { MediaInput } from '../../src/modules/media/schemas';
 import type { ApiClient } from './api-client';
+import type { TestServer } from './test-server';
 
 export const VIDEO_LOCATION = '+37.5665+126.9780/';
 
@@ -62,4 +65,26 @@ export async function uploadPhoto(
 ): Promise<MediaInput> {
   await postMedia(client, await createJpeg(), id).expect(201);
   return createPhotoInput(id);
+}
+
+export async function postVideo(
+  client: ApiClient,
+  id: string,
+  durationSec?: number,
+): Promise<Response> {
+  return postMedia(client, await createVideo(durationSec), id).attach(
+    'poster',
+    await createJpeg(),
+    'poster.jpg',
+  );
+}
+
+export async function downloadBytes(client: ApiClient, path: string): Promise<Buffer> {
+  return (await client.get(path).responseType('blob').expect(200)).body as Buffer;
+}
+
+/** File names under `MEDIA_DIRECTORY/<directoryName>`; empty when that directory does not exist. */
+export function listMediaFiles({ dependencies }: TestServer, directoryName: string): string[] {
+  const directory = join(dependencies.config.mediaDirectory, directoryName);
+  return existsSync(directory) ? readdirSync(directory).sort() : [];
 }

@@ -27,8 +27,7 @@ const optionsSchema = z
     decimalSeparator: z.enum(DECIMAL_SEPARATORS),
     expenseSign: z.enum(EXPENSE_SIGNS),
   })
-  .partial()
-  .meta({ id: 'ImportOptions' });
+  .partial();
 
 /** Text that is not JSON stays a string, which `optionsSchema` then refuses. */
 function parseJson(text: string): unknown {
@@ -45,7 +44,9 @@ const fileFieldsSchema = ledgerQuerySchema.extend({
     .transform(parseJson)
     .pipe(optionsSchema)
     .optional()
-    .describe('ImportOptions as JSON. What it leaves out is read from the file.'),
+    .describe(
+      'JSON in the shape of ImportPreview.options. What it leaves out is read from the file.',
+    ),
 });
 
 export const previewFieldsSchema = fileFieldsSchema.extend({
@@ -59,19 +60,17 @@ export const importFieldsSchema = fileFieldsSchema.extend({
 
 const ambiguousCellSchema = z.object({ rowNumber: z.int(), text: z.string() });
 
-const questionSchema = z
-  .discriminatedUnion('kind', [
-    z.object({ kind: z.literal('columns') }),
-    ambiguousCellSchema.extend({
-      kind: z.literal('dateOrder'),
-      choices: z.array(z.object({ value: z.enum(DATE_ORDERS), reading: z.string() })),
-    }),
-    ambiguousCellSchema.extend({
-      kind: z.literal('decimalSeparator'),
-      choices: z.array(z.object({ value: z.enum(DECIMAL_SEPARATORS), reading: z.string() })),
-    }),
-  ])
-  .meta({ id: 'ImportQuestion' });
+const questionSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('columns') }),
+  ambiguousCellSchema.extend({
+    kind: z.literal('dateOrder'),
+    choices: z.array(z.object({ value: z.enum(DATE_ORDERS), reading: z.string() })),
+  }),
+  ambiguousCellSchema.extend({
+    kind: z.literal('decimalSeparator'),
+    choices: z.array(z.object({ value: z.enum(DECIMAL_SEPARATORS), reading: z.string() })),
+  }),
+]);
 
 const previewExpenseSchema = z.object({
   rowNumber: z.int(),

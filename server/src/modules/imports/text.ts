@@ -10,6 +10,7 @@ export function cleanText(text: string): string {
   return text
     .replace(/[\0\ud800-\udfff]/gu, '')
     .replace(/\r\n?/g, '\n')
+    .replaceAll('\u00A0', ' ')
     .normalize('NFC')
     .trim();
 }

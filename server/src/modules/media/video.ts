@@ -14,7 +14,14 @@ import {
 import { ApiError } from '../../http/api-error';
 import { isSystemError } from '../../http/multipart';
 
-const VIDEO_MIME_TYPES = ['video/mp4', 'video/quicktime', 'video/x-m4v', 'video/webm'];
+/** Some Android cameras write MP4 files with a 3GPP brand. */
+const VIDEO_MIME_TYPES = [
+  'video/mp4',
+  'video/3gpp',
+  'video/quicktime',
+  'video/x-m4v',
+  'video/webm',
+];
 
 /** Encoders pad a clip by a few frames, and pickers round its duration. */
 const DURATION_TOLERANCE_SEC = 1;

@@ -1,10 +1,10 @@
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
-import { MAX_IMPORT_ROW_COUNT } from '@daytile/domain/limits';
-import chardet from 'chardet';
+import { MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from '@daytile/domain/limits';
 import { CsvError, type Options, parse } from 'csv-parse';
 import { parse as parseSync } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import { ApiError } from '../../../http/api-error';
 import {
   createRowLimitError,
@@ -14,6 +14,8 @@ import {
   type TableRow,
 } from './table';
 
+/** What apps and Korean or Western Excel write; more candidates would misread short files. */
+const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'cp949', 'cp1252'];
 const DELIMITERS = [',', ';', '\t', '|'];
 const CHUNK_BYTES = 64 * 1024;
 
@@ -25,7 +27,9 @@ const PARSER_OPTIONS: Options = {
 };
 
 function decodeText(bytes: Buffer): string {
-  const encoding = chardet.detect(bytes) ?? 'unknown';
+  const encoding =
+    chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: MAX_IMPORT_BYTES }).encoding ??
+    'unknown';
   if (!iconv.encodingExists(encoding)) {
     throw new ApiError(415, 'import_encoding', `text encoding ${encoding} is not supported`);
   }

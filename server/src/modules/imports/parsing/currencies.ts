@@ -32,6 +32,7 @@ const CURRENCIES_BY_SPELLING = new Map<string, CurrencyCode[]>([
 
 /** A shared sign such as `$` means `likelyCurrency` when that currency uses it. */
 export function parseCurrency(text: string, likelyCurrency: CurrencyCode): CurrencyCode | null {
-  const codes = CURRENCIES_BY_SPELLING.get(text.normalize('NFKC').toUpperCase()) ?? [];
+  const spelling = text.normalize('NFKC').replace(/[\s.]/g, '').toUpperCase();
+  const codes = CURRENCIES_BY_SPELLING.get(spelling) ?? [];
   return codes.includes(likelyCurrency) ? likelyCurrency : (codes[0] ?? null);
 }

@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { writeFile } from 'node:fs/promises';
+import { type ClientRequest, type IncomingMessage, request } from 'node:http';
+import { json } from 'node:stream/consumers';
+import { MAX_UPLOAD_BYTES } from '@daytile/domain/limits';
+import { expect, test, vi } from 'vitest';
+import { describeResponse } from '../support/ledger-fixtures';
+import { createImage, createJpeg, listMediaFiles, postMedia } from '../support/media-files';
+import { setUpTestServer } from '../support/test-server';
+import { createTestUser, type TestUser } from '../support/test-user';
+
+vi.mock('node:fs/promises', { spy: true });
+
+const server = await setUpTestServer({ environment: { MEDIA_QUOTA_BYTES: '10000' } });
+
+/** Sends the start of a file part and leaves the request open. */
+function startUpload(user: TestUser, contentLength: number): ClientRequest {
+  const upload = request(`${server.url}/media`, {
+    method: 'POST',
+    headers: {
+      Authorization: `Bearer ${user.accessToken}`,
+      'Content-Type': 'multipart/form-data; boundary=b',
+      'Content-Length': contentLength,
+    },
+  });
+  upload.on('error', () => undefined);
+  upload.write('--b\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\nabc');
+  return upload;
+}
+
+function failNextFileWrite(): void {
+  const error = Object.assign(new Error('no space left on device'), {
+    code: 'ENOSPC',
+    syscall: 'write',
+  });
+  vi.mocked(writeFile).mockRejectedValueOnce(error);
+}
+
+test('refuses an oversized upload before its body arrives', async () => {
+  const upload = startUpload(await createTestUser(server), 2 * MAX_UPLOAD_BYTES);
+
+  const [response] = (await once(upload, 'response')) as [IncomingMessage];
+
+  expect(await json(response)).toMatchObject({ status: 413, code: 'media_size_limit' });
+  upload.destroy();
+});
+
+test('leaves no file behind when an upload is cut off', async () => {
+  const upload = startUpload(await createTestUser(server), 10_000);
+  await expect.poll(() => listMediaFiles(server, 'staging')).toHaveLength(1);
+
+  upload.destroy();
+
+  await expect.poll(() => listMediaFiles(server, 'staging')).toEqual([]);
+});
+
+test('answers 507 while the disk is full, and accepts the retry', async () => {
+  const user = await createTestUser(server);
+  const [file, id] = [await createJpeg(), randomUUID()];
+  failNextFileWrite();
+
+  const responses = [await postMedia(user, file, id), await postMedia(user, file, id)];
+
+  expect(responses.map(describeResponse)).toEqual(['507 server_storage_full', '201']);
+});
+
+test("refuses the upload that would take a user's media past the quota", async () => {
+  const user = await createTestUser(server);
+  const sixKilobytePhoto = await createImage(1000, 1000).jpeg().toBuffer();
+
+  const responses = [
+    await postMedia(user, sixKilobytePhoto),
+    await postMedia(user, sixKilobytePhoto),
+  ];
+
+  expect(responses.map(describeResponse)).toEqual(['201', '413 media_quota_exceeded']);
+});
