@@ -1,0 +1,124 @@
+import type { DateRange } from '@daytile/domain/dates';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Images from 'lucide-react-native/icons/images';
+import Share from 'lucide-react-native/icons/share';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { YStack } from 'tamagui';
+import { Button } from '@/components/ui/Button';
+import { DatePickerDialog } from '@/components/ui/DatePickerDialog';
+import { IconCircle } from '@/components/ui/IconCircle';
+import { InlineMessage } from '@/components/ui/InlineMessage';
+import { ListRow } from '@/components/ui/ListRow';
+import { ListSection } from '@/components/ui/ListSection';
+import { OptionSheet } from '@/components/ui/OptionSheet';
+import { ICON_COLORS } from '@/constants/theme';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useExpenses } from '@/hooks/useExpenses';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useToday } from '@/hooks/useToday';
+import { getPeriod } from '@/utils/periods';
+import {
+  changeRangeEnd,
+  EXPORT_PERIODS,
+  type ExportPeriod,
+  getExportRange,
+} from './export-periods';
+import { ExportProgress } from './ExportProgress';
+import { type ExportFormat, useExport } from './useExport';
+
+export interface ExportSectionProps {
+  ledgerId: string;
+}
+
+const RANGE_ENDS = ['from', 'to'] as const;
+
+const FORMAT_OPTIONS = [
+  { value: 'csv', icon: FileSpreadsheet, color: ICON_COLORS.green },
+  { value: 'zip', icon: Images, color: ICON_COLORS.pink },
+] as const;
+
+export function ExportSection({ ledgerId }: ExportSectionProps): ReactElement {
+  const { t } = useTranslation('importExport');
+  const { formatDate } = useDateFormatter();
+  const today = useToday();
+  const isOnline = useIsOnline();
+  const [period, setPeriod] = useState<ExportPeriod>('all');
+  const [customRange, setCustomRange] = useState<DateRange>({
+    from: getPeriod('month', today).from,
+    to: today,
+  });
+  const [format, setFormat] = useState<ExportFormat>('csv');
+  const [openPicker, setOpenPicker] = useState<'period' | keyof DateRange | null>(null);
+  const range = getExportRange(period, today, customRange);
+  const { status, expenses } = useExpenses(ledgerId, range);
+  const exportAction = useExport(ledgerId);
+  const count = status === 'ready' ? expenses.length : null;
+
+  function getButtonLabel(): string {
+    if (count === null) return t('export.action');
+    return count === 0 ? t('export.empty') : t('export.actionWithCount', { count });
+  }
+
+  return (
+    <YStack gap="$3">
+      <ListSection title={t('export.title')}>
+        <ListRow
+          leading={<IconCircle icon={CalendarDays} color={ICON_COLORS.blue} />}
+          title={t('export.period')}
+          value={t(`export.periods.${period}`)}
+          onPress={() => setOpenPicker('period')}
+        />
+        {period === 'custom' &&
+          RANGE_ENDS.map((end) => (
+            <ListRow
+              key={end}
+              title={t(`export.${end}`)}
+              value={formatDate(customRange[end], 'fullShort')}
+              onPress={() => setOpenPicker(end)}
+            />
+          ))}
+        {FORMAT_OPTIONS.map(({ value, icon, color }) => (
+          <ListRow
+            key={value}
+            leading={<IconCircle icon={icon} color={color} />}
+            title={t(`export.${value}`)}
+            subtitle={t(`export.${value}Hint`)}
+            isSelected={format === value}
+            onPress={() => setFormat(value)}
+          />
+        ))}
+      </ListSection>
+      {exportAction.error !== null && <InlineMessage tone="danger" message={exportAction.error} />}
+      {exportAction.isPending ? (
+        <ExportProgress byteCount={exportAction.byteCount} onCancel={exportAction.cancel} />
+      ) : (
+        <Button
+          label={getButtonLabel()}
+          icon={count === 0 ? undefined : Share}
+          disabled={!isOnline || count === 0}
+          onPress={() => exportAction.run(range, format)}
+        />
+      )}
+      <OptionSheet
+        isOpen={openPicker === 'period'}
+        onClose={() => setOpenPicker(null)}
+        title={t('export.period')}
+        options={EXPORT_PERIODS.map((value) => ({ value, label: t(`export.periods.${value}`) }))}
+        value={period}
+        onSelect={setPeriod}
+      />
+      {RANGE_ENDS.map((end) => (
+        <DatePickerDialog
+          key={end}
+          isOpen={openPicker === end}
+          onClose={() => setOpenPicker(null)}
+          title={t(`export.${end}`)}
+          value={customRange[end]}
+          onSelect={(date) => setCustomRange(changeRangeEnd(customRange, end, date))}
+        />
+      ))}
+    </YStack>
+  );
+}

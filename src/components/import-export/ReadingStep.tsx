@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { useThemeColors } from '@/hooks/useThemeColors';
+import type { ImportFlow } from './useImportFlow';
+
+export interface ReadingStepProps {
+  header: ReactNode;
+  fileName: string;
+  flow: ImportFlow;
+}
+
+export function ReadingStep({ header, fileName, flow }: ReadingStepProps): ReactElement {
+  const { t } = useTranslation(['importExport', 'common']);
+  const colors = useThemeColors();
+  const { reading, options } = flow;
+
+  return (
+    <Screen header={header}>
+      {reading.isPending ? (
+        <EmptyState
+          illustration="file"
+          title={t('import.reading')}
+          message={`${fileName}\n${t('import.readingHint')}`}
+        >
+          <ActivityIndicator aria-label={t('common:loading')} color={colors.accent} />
+        </EmptyState>
+      ) : (
+        <EmptyState
+          illustration="error"
+          title={t('import.failed')}
+          message={reading.error ?? fileName}
+          action={{ label: t('import.chooseAnother'), onPress: () => reading.run('picker') }}
+        >
+          <Button
+            label={t('common:actions.retry')}
+            variant="plain"
+            onPress={() => reading.run(options)}
+          />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
