@@ -58,9 +58,8 @@ function reserveNewMedia(
 ): Promise<ReadonlySet<string>> {
   const inputs = mutations.flatMap((mutation) => {
     const { media } = getFields(mutation);
-    return media && getMediaId(media.key) !== storedRows.get(getExpenseId(mutation))?.mediaId
-      ? [media]
-      : [];
+    const storedRow = mutation.type === 'update' ? storedRows.get(mutation.id) : undefined;
+    return media && getMediaId(media.key) !== storedRow?.mediaId ? [media] : [];
   });
   return reserveMedia(tx, userId, inputs);
 }
