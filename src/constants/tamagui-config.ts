@@ -27,7 +27,15 @@ export const tamaguiConfig = createTamagui({
   tokens: createTokens({
     space: { ...GRID, page: PAGE_MARGIN },
     size: { ...GRID, target: MIN_TARGET_SIZE },
-    radius: { ...RADII, true: RADII.button },
+    // A theme colour shadows a token of the same name, so the card's radius is `$panel`.
+    radius: {
+      cell: RADII.cell,
+      thumbnail: RADII.thumbnail,
+      button: RADII.button,
+      panel: RADII.card,
+      full: RADII.full,
+      true: RADII.button,
+    },
     zIndex: { 0: 0, 1: 1, true: 0 },
   }),
   fonts: {

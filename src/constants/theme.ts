@@ -8,6 +8,8 @@ const FIXED_COLORS = {
   onFillSubtle: 'rgba(255, 255, 255, 0.16)',
   mediaBackground: '#000000',
   scrim: 'rgba(0, 0, 0, 0.55)',
+  scrimLight: 'rgba(0, 0, 0, 0.14)',
+  scrimStrong: 'rgba(0, 0, 0, 0.72)',
   scrimClear: 'rgba(0, 0, 0, 0)',
   gold: '#FFC94D',
   onGold: '#5C4300',

@@ -155,3 +155,9 @@ test.each([
 test('findLatestExpense returns the one created last', () => {
   expect(findLatestExpense([morningPhoto, eveningPhoto, earlyFare])).toBe(eveningPhoto);
 });
+
+test('findLatestExpense prefers an entered expense to a later occurrence of a rule', () => {
+  const occurrence = buildExpense({ recurringId: 'rent', createdAt: '2026-01-31T00:00:00.000Z' });
+
+  expect(findLatestExpense([morningPhoto, occurrence])).toBe(morningPhoto);
+});

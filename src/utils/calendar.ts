@@ -74,9 +74,10 @@ export function countWeeksInMonth(month: string): number {
   return getWeeksInMonth(parseLocalDate(month), { weekStartsOn: MONDAY });
 }
 
-/** The one created last; among equals, the last of `expenses`. */
+/** The one that a person entered last; an occurrence of a rule only when there is no other. */
 export function findLatestExpense(expenses: readonly Expense[]): Expense | null {
-  return expenses.reduce<Expense | null>(
+  const enteredExpenses = expenses.filter(({ recurringId }) => recurringId === null);
+  return (enteredExpenses.length > 0 ? enteredExpenses : expenses).reduce<Expense | null>(
     (latest, expense) => (latest && latest.createdAt > expense.createdAt ? latest : expense),
     null,
   );

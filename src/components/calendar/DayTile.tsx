@@ -37,6 +37,7 @@ export function DayTile({
   const tint = day && TINT_COLORS[day.tintStep];
   const background = tint?.background ?? emptyColor;
   const foreground = hasPhoto ? 'onFill' : (tint?.foreground ?? 'textMuted');
+  const shadowStyle = hasPhoto && [styles.textShadow, { textShadowColor: colors.scrimStrong }];
   const textProps = {
     color: foreground,
     maxFontSizeMultiplier: MAX_TEXT_SCALE,
@@ -67,7 +68,7 @@ export function DayTile({
           />
         </>
       )}
-      <AppText variant="micro" {...textProps} style={styles.dayNumber}>
+      <AppText variant="micro" {...textProps} style={[styles.dayNumber, shadowStyle]}>
         {Number(date.slice(-2))}
       </AppText>
       {day && !isTotalHidden && (
@@ -76,7 +77,7 @@ export function DayTile({
             <Icon icon={Clock} size={10} color={foreground} strokeWidth={2.5} />
           )}
           {day.pendingCount < day.expenses.length && (
-            <AppText variant="micro" {...textProps} style={styles.totalText}>
+            <AppText variant="micro" {...textProps} style={[styles.totalText, shadowStyle]}>
               {formatCompactAmount(day.total)}
             </AppText>
           )}
@@ -100,5 +101,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: 2,
   },
+  textShadow: { textShadowOffset: { width: 0, height: 0.5 }, textShadowRadius: 3 },
   totalText: { letterSpacing: -0.25 },
 });

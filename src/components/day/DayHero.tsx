@@ -24,7 +24,7 @@ export interface DayHeroProps {
 
 const PHOTO_SHARE_OF_WINDOW = 0.35;
 const TINT_HEIGHT = 132;
-const SCRIM_LOCATIONS = [0.45, 1] as const;
+const SCRIM_LOCATIONS = [0.3, 0.52, 0.76, 1] as const;
 
 export function DayHero({ day, currency }: DayHeroProps): ReactElement {
   const { t } = useTranslation(['day', 'common']);
@@ -59,7 +59,7 @@ export function DayHero({ day, currency }: DayHeroProps): ReactElement {
           <MediaImage media={cover.media} />
           {cover.media.type === 'photo' && <MediaImage media={cover.media} quality="full" />}
           <LinearGradient
-            colors={[colors.scrimClear, colors.scrim]}
+            colors={[colors.scrimClear, colors.scrimLight, colors.scrim, colors.scrimStrong]}
             locations={SCRIM_LOCATIONS}
             style={StyleSheet.absoluteFill}
           />

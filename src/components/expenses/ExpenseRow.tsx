@@ -38,6 +38,8 @@ const STATUS_BADGES = {
   recurring: { icon: Repeat, tone: 'neutral' },
 } as const;
 
+const LONG_AMOUNT_LENGTH = 13;
+
 type ExpenseStatus = keyof typeof STATUS_BADGES;
 
 /** A row has room for one badge: the most urgent. */
@@ -83,6 +85,7 @@ export function ExpenseRow({
   const status = getExpenseStatus(expense, useUploadState(expense.media));
   const statusText = status && t(`expense.${status}`);
   const subtitle = [dateText, ...details].filter(Boolean).join(' · ');
+  const isStatusUrgent = status !== null && status !== 'recurring';
   const failedMedia = status === 'uploadFailed' ? expense.media : null;
 
   return (
@@ -97,27 +100,32 @@ export function ExpenseRow({
         style={[styles.content, Boolean(trailing ?? failedMedia) && styles.beforeControl]}
       >
         <ExpenseThumbnail expense={expense} />
-        <View style={styles.lines}>
-          <View style={styles.line}>
-            <AppText variant="bodyStrong" numberOfLines={1} flex={1}>
-              {categoryName}
+        <View style={styles.description}>
+          <AppText variant="bodyStrong" numberOfLines={1}>
+            {categoryName}
+          </AppText>
+          {subtitle !== '' && (
+            <AppText variant="caption" color="textMuted" numberOfLines={1}>
+              {subtitle}
             </AppText>
-            <AppText variant="bodyStrong" isTabular align="right" style={styles.amount}>
-              {amount}
+          )}
+        </View>
+        <View style={styles.figures}>
+          <AppText
+            variant={amount.length > LONG_AMOUNT_LENGTH ? 'captionStrong' : 'bodyStrong'}
+            isTabular
+            align="right"
+            style={styles.amount}
+          >
+            {amount}
+          </AppText>
+          {originalAmount && !isStatusUrgent && (
+            <AppText variant="caption" color="textMuted" isTabular numberOfLines={1}>
+              {originalAmount}
             </AppText>
-          </View>
-          {(subtitle !== '' || status || originalAmount) && (
-            <View style={styles.line}>
-              <AppText variant="caption" color="textMuted" numberOfLines={1} flex={1}>
-                {subtitle}
-              </AppText>
-              {originalAmount && (
-                <AppText variant="caption" color="textMuted" isTabular numberOfLines={1}>
-                  {originalAmount}
-                </AppText>
-              )}
-              {statusText && <Badge isPlain text={statusText} {...STATUS_BADGES[status]} />}
-            </View>
+          )}
+          {statusText && (isStatusUrgent || !originalAmount) && (
+            <Badge isPlain text={statusText} {...STATUS_BADGES[status]} />
           )}
         </View>
       </Touchable>
@@ -139,7 +147,7 @@ const styles = StyleSheet.create({
     paddingRight: 14,
   },
   beforeControl: { paddingRight: 0 },
-  lines: { flex: 1, gap: 1 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  description: { flex: 1, gap: 1, minWidth: 48 },
+  figures: { flexShrink: 1, alignItems: 'flex-end', gap: 1 },
   amount: { letterSpacing: -0.4 },
 });

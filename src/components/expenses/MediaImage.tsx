@@ -26,7 +26,7 @@ export function MediaImage({
   return (
     <Image
       aria-hidden
-      alt=""
+      accessibilityLabel=""
       source={source}
       recyclingKey={media.key}
       contentFit="cover"

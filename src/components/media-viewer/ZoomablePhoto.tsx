@@ -32,7 +32,7 @@ export function ZoomablePhoto({ media, source, label, onTap }: ZoomablePhotoProp
         <MediaImage media={media} />
         <Image
           accessible
-          alt={label}
+          accessibilityLabel={label}
           source={source}
           contentFit="contain"
           allowDownscaling={false}

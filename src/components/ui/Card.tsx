@@ -2,6 +2,6 @@ import { styled, YStack } from 'tamagui';
 
 export const Card = styled(YStack, {
   backgroundColor: '$card',
-  borderRadius: '$card',
+  borderRadius: '$panel',
   padding: '$4',
 });

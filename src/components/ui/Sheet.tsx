@@ -6,7 +6,7 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
@@ -17,6 +17,7 @@ import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { IsSheetOpeningContext } from './sheet-context';
 
 export interface SheetProps {
   isOpen: boolean;
@@ -67,6 +68,7 @@ function OpenSheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const [isOpening, setIsOpening] = useState(true);
 
   useAndroidBack(onClose);
   useLayoutEffect(() => {
@@ -83,6 +85,7 @@ function OpenSheet({
     <BottomSheetModal
       ref={modalRef}
       onDismiss={() => modalRef.current && onClose()}
+      onChange={() => setIsOpening(false)}
       stackBehavior="push"
       topInset={insets.top + TOP_GAP}
       animationConfigs={ANIMATION}
@@ -127,7 +130,7 @@ function OpenSheet({
             />
           </XStack>
           <YStack gap={isPadded ? '$4' : 0} paddingHorizontal={isPadded ? '$5' : '$1.5'}>
-            {children}
+            <IsSheetOpeningContext value={isOpening}>{children}</IsSheetOpeningContext>
           </YStack>
         </View>
       </BottomSheetScrollView>

@@ -1,6 +1,15 @@
 import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import type { LucideIcon } from 'lucide-react-native';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useThemeName, YStack } from 'tamagui';
 import { RADII } from '@/constants/theme';
@@ -8,6 +17,7 @@ import { FONT_FAMILIES, MAX_FONT_SCALE, TEXT_VARIANTS } from '@/constants/typogr
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { IsSheetOpeningContext } from './sheet-context';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -27,6 +37,8 @@ export function TextField({
   hint,
   icon,
   trailing,
+  autoFocus = false,
+  ref,
   onFocus,
   onBlur,
   ...inputProps
@@ -34,10 +46,19 @@ export function TextField({
   const colors = useThemeColors();
   const isDark = useThemeName() === 'dark';
   const sheet = useBottomSheetInternal(true);
+  const isInSheet = sheet !== null;
   const [isFocused, setIsFocused] = useState(false);
-  const backgroundColor = sheet ? colors.fill : colors.card;
+  const backgroundColor = isInSheet ? colors.fill : colors.card;
   const focusColor = isFocused ? colors.accent : backgroundColor;
   const message = error || hint;
+  const inputRef = useRef<TextInput>(null);
+  const isSheetOpening = use(IsSheetOpeningContext);
+
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
+  // A keyboard that opens while the sheet slides in leaves the sheet at the wrong position.
+  useEffect(() => {
+    if (autoFocus && isInSheet && !isSheetOpening) inputRef.current?.focus();
+  }, [autoFocus, isInSheet, isSheetOpening]);
 
   return (
     <YStack gap="$1.5">
@@ -51,6 +72,8 @@ export function TextField({
       >
         {icon && <Icon icon={icon} size={18} color="textMuted" />}
         <TextInput
+          ref={inputRef}
+          autoFocus={autoFocus && !isInSheet}
           aria-label={label}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accent}
