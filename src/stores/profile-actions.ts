@@ -18,8 +18,13 @@ function getTimeZone(): string {
   return Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
-export function readProfile({ context }: Account): Promise<Profile | null> {
-  return readOptional<Profile>(context.storage, PROFILE_KEY);
+/** The stored profile; only a missing or corrupt one needs a connection. */
+export async function loadProfile(account: Account): Promise<Profile> {
+  const storedProfile = await readOptional<Profile>(account.context.storage, PROFILE_KEY);
+  if (storedProfile) return storedProfile;
+  const profile = await readData(account.context.api.client.GET('/profile'));
+  await writeProfile(account, profile);
+  return profile;
 }
 
 export function writeProfile({ context }: Account, profile: Profile): Promise<void> {

@@ -15,7 +15,7 @@ import {
   removeCredentials,
   writeCredentials,
 } from './credentials';
-import { createProfileActions, ensureLedgers, readProfile, writeProfile } from './profile-actions';
+import { createProfileActions, ensureLedgers, loadProfile, writeProfile } from './profile-actions';
 import { requestProviderSession } from './provider-sign-in';
 import type { Session } from './session';
 
@@ -74,7 +74,7 @@ export function createSessionStore(services: DataServices, notify: Notify): Stor
 
     async function openSession(
       credentials: Credentials,
-      loadProfile: (account: Account) => Promise<Profile>,
+      getProfile: (account: Account) => Promise<Profile>,
     ): Promise<void> {
       await close();
       const openedConnection = await openConnection(credentials, {
@@ -86,7 +86,7 @@ export function createSessionStore(services: DataServices, notify: Notify): Stor
       });
       const { account } = openedConnection;
       try {
-        const profile = await loadProfile(account);
+        const profile = await getProfile(account);
         await ensureLedgers(account, profile);
         connection = openedConnection;
         set({ account, accessToken: connection.getCredentials().accessToken });
@@ -113,11 +113,7 @@ export function createSessionStore(services: DataServices, notify: Notify): Stor
     async function restoreSession(): Promise<void> {
       const credentials = await readCredentials(secureStorage);
       if (!credentials) return set({ status: 'signed-out' });
-      await openSession(
-        credentials,
-        async (account) =>
-          (await readProfile(account)) ?? readData(account.context.api.client.GET('/profile')),
-      );
+      await openSession(credentials, loadProfile);
     }
 
     async function eraseSession({ account }: Connection): Promise<void> {

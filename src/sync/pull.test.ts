@@ -167,15 +167,14 @@ test('a corrupt month reports an error offline and leaves the other months reada
   expect(await loadMonthStatus(device, '2026-05')).toBe('ready');
 });
 
-test('a new epoch replaces the cached rows, also at an unchanged version', async () => {
+test('a new epoch replaces the cached rows', async () => {
   const { device, ledger, putServerExpense } = await createSyncFixture();
   const keptExpense = putServerExpense();
   const lostExpense = putServerExpense({ date: '2026-01-30' });
   await device.sync();
   ledger.forgetRow(lostExpense.id);
-  ledger.epoch += 1;
+  ledger.resetEpoch();
 
-  await device.restart();
   await device.sync();
 
   expect(await device.listExpenses()).toEqual([keptExpense]);

@@ -97,11 +97,7 @@ export function hasCorruptMonth({ months }: AccountState, ledgerId: string): boo
   return Object.entries(months).some(([key, rows]) => rows === null && key.startsWith(ledgerId));
 }
 
-async function pullListedLedgers(
-  context: AccountContext,
-  ledgers: Ledger[],
-  isForced: boolean,
-): Promise<void> {
+async function pullListedLedgers(context: AccountContext, ledgers: Ledger[]): Promise<void> {
   const { store } = context;
   for (const { id } of ledgers) {
     const state = store.getState();
@@ -109,30 +105,21 @@ async function pullListedLedgers(
   }
   for (const { id, version } of ledgers) {
     const record = store.getState().records[id];
-    if (record && (isForced || record.version !== version)) await pullLedger(context, id, record);
+    if (record && record.version !== version) await pullLedger(context, id, record);
   }
 }
 
-interface PullOptions {
-  /** A list that is known to be current, which saves a request. */
-  list: LedgerList | null;
-  /** Also pulls ledgers whose version is unchanged, which a restored server can report. */
-  isForced: boolean;
-}
-
-export async function pullChanges(
-  context: AccountContext,
-  { list, isForced }: PullOptions,
-): Promise<void> {
+/** `list` saves a request when it is known to be current. */
+export async function pullChanges(context: AccountContext, list: LedgerList | null): Promise<void> {
   const currentList = list ?? (await readData(context.api.client.GET('/ledgers')));
   await context.ledgerCache.applyList(currentList);
   try {
-    await pullListedLedgers(context, currentList.ledgers, isForced);
+    await pullListedLedgers(context, currentList.ledgers);
   } catch (error) {
     if (!hasErrorCode(error, 'ledger_not_found')) throw error;
     // The membership ended after the list was read.
     const nextList = await readData(context.api.client.GET('/ledgers'));
     await context.ledgerCache.applyList(nextList);
-    await pullListedLedgers(context, nextList.ledgers, isForced);
+    await pullListedLedgers(context, nextList.ledgers);
   }
 }

@@ -2,7 +2,7 @@ import type { CurrencyCode } from '@daytile/domain/currencies';
 import { parseLocalDate } from '@daytile/domain/dates';
 import { convertAmount } from '@daytile/domain/money';
 import {
-  getLastGeneratedDateOnResume,
+  getLastGeneratedDateAfterChange,
   getOccurrenceId,
   listDueDates,
 } from '@daytile/domain/recurrence';
@@ -17,17 +17,12 @@ export interface Occurrence {
   date: string;
 }
 
-/** A resumed or rescheduled rule continues from `effectiveDate` instead of filling the gap. */
 function applyRuleChanges(rule: Recurring, changes: RuleChanges, effectiveDate: string): Recurring {
   const changedRule = { ...rule, ...changes };
-  const isResumed = rule.paused && !changedRule.paused;
-  const isRescheduled =
-    rule.lastGeneratedDate !== null &&
-    (['interval', 'startDate', 'endDate'] as const).some(
-      (field) => changedRule[field] !== rule[field],
-    );
-  if (!isResumed && !isRescheduled) return changedRule;
-  return { ...changedRule, lastGeneratedDate: getLastGeneratedDateOnResume(rule, effectiveDate) };
+  return {
+    ...changedRule,
+    lastGeneratedDate: getLastGeneratedDateAfterChange(rule, changedRule, effectiveDate),
+  };
 }
 
 export function listOccurrences(rule: Recurring, throughDate: string): Occurrence[] {

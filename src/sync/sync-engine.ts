@@ -53,10 +53,7 @@ export function createSyncEngine(context: AccountContext): SyncEngine {
 
   async function pullAndSettle(list: LedgerList | null): Promise<void> {
     const acceptedEntries = store.getState().queue.filter(({ status }) => status === 'accepted');
-    await pullChanges(context, {
-      list: acceptedEntries.length === 0 ? list : null,
-      isForced: store.getState().lastSyncedAt === null,
-    });
+    await pullChanges(context, acceptedEntries.length === 0 ? list : null);
     for (const { mutation } of acceptedEntries) {
       if (mutation.type === 'expense.delete' && mutation.row.media) {
         await uploadStore.remove(getMediaId(mutation.row.media.key));

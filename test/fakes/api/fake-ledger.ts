@@ -13,8 +13,7 @@ interface Change {
 
 /** The rows of one ledger, each with the version of its last change. */
 export class FakeLedger {
-  /** Changing it makes every earlier cursor unusable. */
-  epoch = 1;
+  private epoch = 1;
   private readonly changesByKey = new Map<string, Change>();
 
   constructor(
@@ -51,6 +50,12 @@ export class FakeLedger {
   /** Removes a row without a tombstone, as restoring an older backup does. */
   forgetRow(key: string): void {
     this.changesByKey.delete(key);
+  }
+
+  /** Makes every earlier cursor unusable. */
+  resetEpoch(): void {
+    this.epoch += 1;
+    this.updateDetails({});
   }
 
   listRows<Name extends ListName>(

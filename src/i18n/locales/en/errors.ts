@@ -80,6 +80,7 @@ export const errors = {
   import_csv_syntax:
     'A quotation mark in this file is never closed. Open it in a spreadsheet app and save it again.',
   import_unreadable: 'This Excel file is damaged. Save it again or export it as CSV.',
+  import_not_found: 'This import has already been undone.',
   import_empty: 'This file has no rows to import.',
   import_ambiguous: 'Answer the question about this file first.',
 } as const satisfies Record<ErrorCode | 'unknown', string>;
