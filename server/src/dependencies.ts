@@ -3,6 +3,7 @@ import type pg from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from './config';
 import type { Database } from './db/client';
+import type { HandlerTracker } from './http/handler-tracker';
 import type { RateLimiter } from './http/rate-limiter';
 import type { Mailer } from './mailer';
 import type { OidcProviders } from './modules/auth/oidc/providers';
@@ -20,6 +21,7 @@ export interface Dependencies {
   keys: Keys;
   mailer: Mailer;
   oidcProviders: OidcProviders;
+  handlerTracker: HandlerTracker;
   rateLimiter: RateLimiter;
   /** Null while no store is bound. */
   purchaseVerifier: PurchaseVerifier | null;

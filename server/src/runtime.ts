@@ -3,6 +3,7 @@ import { mkdir } from 'node:fs/promises';
 import { createDatabase, createPool } from './db/client';
 import { migrateDatabase } from './db/migrate';
 import type { Dependencies } from './dependencies';
+import { createHandlerTracker } from './http/handler-tracker';
 import { createRateLimiter } from './http/rate-limiter';
 import { createSmtpMailer } from './mailer';
 import type { OidcEndpointsByProvider } from './modules/auth/oidc/endpoints';
@@ -34,6 +35,7 @@ export async function openRuntime({ oidcEndpoints, ...options }: RuntimeOptions)
   await migrateDatabase(pool, logger);
 
   const changeListener = createChangeListener(config.databaseUrl, logger);
+  const handlerTracker = createHandlerTracker();
   const shutdownController = new AbortController();
   // Every open long poll adds a listener.
   setMaxListeners(Infinity, shutdownController.signal);
@@ -44,6 +46,7 @@ export async function openRuntime({ oidcEndpoints, ...options }: RuntimeOptions)
       pool,
       db: createDatabase(pool),
       changeListener,
+      handlerTracker,
       keys: await deriveKeys(config.tokenSecret),
       mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
       oidcProviders,
@@ -52,6 +55,7 @@ export async function openRuntime({ oidcEndpoints, ...options }: RuntimeOptions)
     },
     beginShutdown: () => shutdownController.abort(),
     async close() {
+      await handlerTracker.waitUntilIdle();
       await Promise.all([changeListener.close(), pool.end()]);
     },
   };

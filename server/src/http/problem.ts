@@ -43,7 +43,9 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   // Express recognises an error handler by its four parameters.
   return (error: unknown, _request, response, _next) => {
     const apiError = convertToApiError(error);
-    if (apiError.status >= 500) logger.error({ err: error }, 'request failed');
+    // 501 reports a feature that the operator has left unconfigured, which is not a fault.
+    if (apiError.status >= 500 && apiError.status !== 501)
+      logger.error({ err: error }, 'request failed');
     if (response.headersSent) {
       response.destroy();
       return;

@@ -54,7 +54,8 @@ export function createRouter(routes: readonly Route[], dependencies: Dependencie
   const authenticate = createAuthenticator(dependencies);
   for (const route of routes) {
     const expressPath = route.path.replace(/\{(\w+)\}/g, ':$1');
-    router[route.method](expressPath, createHandler(route, dependencies, authenticate));
+    const handler = createHandler(route, dependencies, authenticate);
+    router[route.method](expressPath, dependencies.handlerTracker.trackHandler(handler));
   }
   return router;
 }

@@ -1,6 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
 import { expect, test, vi } from 'vitest';
 import { users } from '../../src/db/schema/users';
+import { createLogger } from '../../src/logger';
 import { startTestServer } from '../support/test-server';
 import { createTestUser } from '../support/test-user';
 
@@ -26,4 +28,24 @@ test('shutdown lets a request in progress finish', async () => {
   await stopped;
 
   expect((await pendingResponse).body.displayName).toBe('Jun');
+});
+
+test('shutdown keeps the pool open for a handler whose client has disconnected', async () => {
+  const errorLines: string[] = [];
+  const verifyReceipt = vi.fn(async () => {
+    void request.abort();
+    await sleep(300);
+    return { product: 'lifetime', transactionId: 'slow-store' } as const;
+  });
+  const server = await startTestServer({
+    logger: createLogger('error', { write: (line) => errorLines.push(line) }),
+    overrides: { purchaseVerifier: { verifyReceipt } },
+  });
+  const request = (await createTestUser(server)).post('/billing/purchases', { receipt: 'receipt' });
+  await expect(request).rejects.toThrow('Aborted');
+
+  await server.stop();
+  await vi.waitUntil(() => verifyReceipt.mock.settledResults[0]?.type === 'fulfilled');
+
+  expect(errorLines).toEqual([]);
 });
