@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
@@ -7,6 +8,12 @@ import { createErrorHandler } from './http/problem';
 import { createRequestLogger } from './http/request-logger';
 import { createRouter } from './http/router';
 import { ROUTES } from './routes';
+
+/** The fastest levels, because the first pull of a large ledger is tens of megabytes of JSON. */
+const COMPRESSION_OPTIONS = {
+  level: constants.Z_BEST_SPEED,
+  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+};
 
 export function createApp(dependencies: Dependencies): Express {
   const { config, logger } = dependencies;
@@ -23,7 +30,7 @@ export function createApp(dependencies: Dependencies): Express {
       crossOriginOpenerPolicy: false,
     }),
   );
-  app.use(compression());
+  app.use(compression(COMPRESSION_OPTIONS));
   app.use(createRouter(ROUTES, dependencies));
   app.use(({ method, path }) => {
     throw new ApiError(404, 'route_not_found', `no route matches ${method} ${path}`);

@@ -8,6 +8,8 @@ export type Executor = Database | Transaction;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
+const databasesByTransaction = new WeakMap<Executor, Database>();
+
 export function createPool(databaseUrl: string, poolSize: number, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
@@ -39,12 +41,20 @@ export function createDatabase(pool: pg.Pool): Database {
     const clientDatabase = databasesByClient.get(client) ?? wrapClient(client);
     databasesByClient.set(client, clientDatabase);
     try {
-      return await clientDatabase.transaction(callback, config);
+      return await clientDatabase.transaction((transaction) => {
+        databasesByTransaction.set(transaction, clientDatabase);
+        return callback(transaction);
+      }, config);
     } finally {
       client.release();
     }
   };
   return db;
+}
+
+/** Every transaction on one connection maps to the same object, which can key prepared queries. */
+export function getExecutorDatabase(executor: Executor): Executor {
+  return databasesByTransaction.get(executor) ?? executor;
 }
 
 /** For a statement that always returns a row, such as `INSERT … RETURNING`. */
