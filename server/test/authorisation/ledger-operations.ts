@@ -33,13 +33,6 @@ export const GROUP_OPERATIONS: Record<string, OperationRow> = {
       return (actor) => postJoin(actor, inviteCode);
     },
   },
-  getLedgerSummary: {
-    policy: allowMembers(200),
-    prepare:
-      ({ ledger }) =>
-      (actor) =>
-        actor.get(`/ledgers/${ledger.id}/summary`),
-  },
   listChanges: {
     policy: allowMembers(200),
     prepare:

@@ -1,7 +1,8 @@
 import { findCounterpartCategory } from '@daytile/domain/categories';
-import { or } from 'drizzle-orm';
+import { or, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../db/bulk';
 import type { Executor } from '../../db/client';
+import { defineQuery } from '../../db/query';
 import { categories } from '../../db/schema/categories';
 import { ApiError } from '../../http/api-error';
 
@@ -12,17 +13,26 @@ export interface CategoryLookup {
   getCounterpartId(ledgerId: string, sourceCategoryId: string): string;
 }
 
+const selectCategories = defineQuery((executor) => {
+  const { id, ledgerId, name, defaultKey, isOther } = categories;
+  return executor
+    .select({ id, ledgerId, name, defaultKey, isOther })
+    .from(categories)
+    .where(
+      or(isAnyOf(ledgerId, sql.placeholder('ledgerIds')), isAnyOf(id, sql.placeholder('ids'))),
+    );
+});
+
 /** Covers every category of `ledgerIds`, and `categoryIds` in any ledger. */
 export async function loadCategoryLookup(
   executor: Executor,
   ledgerIds: Iterable<string>,
   categoryIds: Iterable<string>,
 ): Promise<CategoryLookup> {
-  const { id, ledgerId, name, defaultKey, isOther } = categories;
-  const rows = await executor
-    .select({ id, ledgerId, name, defaultKey, isOther })
-    .from(categories)
-    .where(or(isAnyOf(ledgerId, ledgerIds), isAnyOf(id, categoryIds)));
+  const rows = await selectCategories(executor, {
+    ledgerIds: [...ledgerIds],
+    ids: [...categoryIds],
+  });
   const rowsById = new Map(rows.map((row) => [row.id, row]));
 
   function getCounterpartId(targetLedgerId: string, sourceCategoryId: string): string {

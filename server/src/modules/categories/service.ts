@@ -1,7 +1,7 @@
 import { DEFAULT_CATEGORIES } from '@daytile/domain/categories';
 import { MAX_CATEGORY_COUNT } from '@daytile/domain/limits';
 import { and, eq } from 'drizzle-orm';
-import { updateRecords } from '../../db/bulk';
+import { defineBulkUpdate } from '../../db/bulk';
 import { getFirstRow, type Executor, type Transaction } from '../../db/client';
 import { getApiColumns } from '../../db/columns';
 import { categories } from '../../db/schema/categories';
@@ -16,6 +16,7 @@ import { assertOwner } from '../ledgers/validation';
 import type { Category, CategoryChanges, CategoryInput } from './schemas';
 
 const categoryColumns = getApiColumns(categories);
+const updateCategories = defineBulkUpdate(categories);
 
 export function listCategories(executor: Executor, ledgerId: string): Promise<Category[]> {
   return executor
@@ -111,9 +112,8 @@ export async function reorderCategories(
   const ordered = (await listCategories(tx, ledgerId))
     .sort((left, right) => getRank(left) - getRank(right))
     .map((category, sortOrder) => ({ ...category, sortOrder }));
-  await updateRecords(
+  await updateCategories(
     tx,
-    categories,
     ordered.map((category) => ({ ...category, version })),
   );
   return ordered;

@@ -1,4 +1,6 @@
+import { sql } from 'drizzle-orm';
 import type { Database } from '../../db/client';
+import { defineQuery } from '../../db/query';
 import { ledgers } from '../../db/schema/ledgers';
 import type { Dependencies } from '../../dependencies';
 import { isLedgerOfUser } from '../ledgers/lock';
@@ -8,15 +10,19 @@ const LONG_POLL_TIMEOUT_MS = 25_000;
 
 type VersionsByLedgerId = Record<string, number>;
 
+const selectVersions = defineQuery((executor) =>
+  executor
+    .select({ id: ledgers.id, version: ledgers.version })
+    .from(ledgers)
+    .where(isLedgerOfUser(sql.placeholder('userId'))),
+);
+
 async function hasOtherVersions(
   db: Database,
   userId: string,
   versions: VersionsByLedgerId,
 ): Promise<boolean> {
-  const rows = await db
-    .select({ id: ledgers.id, version: ledgers.version })
-    .from(ledgers)
-    .where(isLedgerOfUser(userId));
+  const rows = await selectVersions(db, { userId });
   return (
     rows.length !== Object.keys(versions).length ||
     rows.some(({ id, version }) => versions[id] !== version)

@@ -1,17 +1,9 @@
-import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/client';
-import { getApiColumns } from '../../db/columns';
-import { budgets } from '../../db/schema/budgets';
-import { categories } from '../../db/schema/categories';
-import { dayCovers } from '../../db/schema/day-covers';
 import { expenses } from '../../db/schema/expenses';
 import { tombstones } from '../../db/schema/ledgers';
-import { recurringRules } from '../../db/schema/recurring-rules';
-import { settlements } from '../../db/schema/settlements';
 import { selectExpenses } from '../expenses/queries';
 import { getMemberLedgerRow } from '../ledgers/queries';
-import { settlementColumns } from '../settlements/service';
 import {
   createStartCursor,
   formatCursor,
@@ -20,12 +12,9 @@ import {
   type Position,
 } from './cursor';
 import type { ChangesPage, ChangesQuery } from './schemas';
+import { readUnpagedChanges } from './unpaged-tables';
 
 type PagedTable = typeof expenses | typeof tombstones;
-type UnpagedChanges = Pick<
-  ChangesPage,
-  'categories' | 'recurring' | 'dayCovers' | 'budgets' | 'settlements'
->;
 
 function isAfter(table: PagedTable, ledgerId: string, { version, id }: Position): SQL {
   return sql`${table.ledgerId} = ${ledgerId} and (${table.version}, ${table.id}) > (${version}, ${id})`;
@@ -52,33 +41,6 @@ async function findPageEnd(
   );
   const [lastRow, nextRow] = rows;
   return lastRow && nextRow && { version: Number(lastRow.version), id: lastRow.id };
-}
-
-/** These tables are small and are sent whole, so a new device has them with its first page. */
-async function readUnpagedChanges(
-  tx: Transaction,
-  ledgerId: string,
-  version: number,
-): Promise<UnpagedChanges> {
-  function isChanged(table: { ledgerId: PgColumn; version: PgColumn }): SQL | undefined {
-    return and(eq(table.ledgerId, ledgerId), gt(table.version, version));
-  }
-  return {
-    categories: await tx
-      .select(getApiColumns(categories))
-      .from(categories)
-      .where(isChanged(categories)),
-    recurring: await tx
-      .select(getApiColumns(recurringRules))
-      .from(recurringRules)
-      .where(isChanged(recurringRules)),
-    dayCovers: await tx
-      .select(getApiColumns(dayCovers))
-      .from(dayCovers)
-      .where(isChanged(dayCovers)),
-    budgets: await tx.select(getApiColumns(budgets)).from(budgets).where(isChanged(budgets)),
-    settlements: await tx.select(settlementColumns).from(settlements).where(isChanged(settlements)),
-  };
 }
 
 async function readPage(

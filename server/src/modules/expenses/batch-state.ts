@@ -1,7 +1,8 @@
 import { getMediaId } from '@daytile/domain/media-keys';
-import { and, eq, or } from 'drizzle-orm';
-import { isAnyOf, updateRecords } from '../../db/bulk';
+import { and, eq, or, sql } from 'drizzle-orm';
+import { isAnyOf } from '../../db/bulk';
 import type { Transaction } from '../../db/client';
+import { defineQuery } from '../../db/query';
 import { expenses } from '../../db/schema/expenses';
 import { tombstones } from '../../db/schema/ledgers';
 import type { User } from '../../db/schema/users';
@@ -11,7 +12,7 @@ import { createRateLookup, loadRateLookup, type RateLookup } from '../fx/rates';
 import type { MemberLedger } from '../ledgers/lock';
 import { saveTombstones, type Tombstone } from '../ledgers/tombstones';
 import { reserveMedia } from '../media/reservation';
-import { insertExpenses, type ExpenseRow } from './rows';
+import { insertExpenses, updateExpenses, type ExpenseRow } from './rows';
 import type { ExpenseChanges, ExpenseMutation } from './schemas';
 
 /** Everything that a batch needs, read once; its mutations change the last three fields. */
@@ -28,6 +29,26 @@ export interface BatchState {
   tombstones: Map<string, Tombstone>;
   movedIds: Set<string>;
 }
+
+const selectRows = defineQuery((executor) =>
+  executor
+    .select()
+    .from(expenses)
+    .where(isAnyOf(expenses.id, sql.placeholder('ids'))),
+);
+
+const selectTombstones = defineQuery((executor) =>
+  executor
+    .select()
+    .from(tombstones)
+    .where(
+      and(
+        isAnyOf(tombstones.ledgerId, sql.placeholder('ledgerIds')),
+        isAnyOf(tombstones.id, sql.placeholder('ids')),
+        eq(tombstones.entity, 'expense'),
+      ),
+    ),
+);
 
 export function getTombstoneKey(ledgerId: string, id: string): string {
   return `${ledgerId}/${id}`;
@@ -73,19 +94,8 @@ async function loadTombstones(
     mutation.type === 'create' ? [mutation.expense] : [],
   );
   if (inputs.length === 0) return new Map();
-  const rows = await tx
-    .select()
-    .from(tombstones)
-    .where(
-      and(
-        isAnyOf(tombstones.ledgerId, new Set(inputs.map(({ ledgerId }) => ledgerId))),
-        isAnyOf(
-          tombstones.id,
-          inputs.map(({ id }) => id),
-        ),
-        eq(tombstones.entity, 'expense'),
-      ),
-    );
+  const ledgerIds = [...new Set(inputs.map(({ ledgerId }) => ledgerId))];
+  const rows = await selectTombstones(tx, { ledgerIds, ids: inputs.map(({ id }) => id) });
   return new Map(rows.map((row) => [getTombstoneKey(row.ledgerId, row.id), row]));
 }
 
@@ -97,10 +107,7 @@ export async function loadBatchState(
   now: Date,
 ): Promise<BatchState> {
   const ledgers = new Map(lockedLedgers.map((ledger) => [ledger.id, ledger]));
-  const rows = await tx
-    .select()
-    .from(expenses)
-    .where(isAnyOf(expenses.id, mutations.map(getExpenseId)));
+  const rows = await selectRows(tx, { ids: mutations.map(getExpenseId) });
   const storedRows = new Map(rows.map((row) => [row.id, row]));
   const categoryIds = new Set(
     mutations.flatMap((mutation) => getFields(mutation).categoryId ?? []),
@@ -133,25 +140,18 @@ export async function saveBatchState(tx: Transaction, state: BatchState): Promis
   const { storedRows, rows, ledgers } = state;
   const changedRows = [...rows.values()].filter((row) => row !== storedRows.get(row.id));
   const newRows = changedRows.filter(({ id }) => !storedRows.has(id));
+  const editedRows = changedRows.filter(({ id }) => storedRows.has(id));
+  const movedRows = changedRows.filter(({ id }) => state.movedIds.has(id));
+  const newTombstones = [...state.tombstones.values()].filter(
+    ({ ledgerId, version }) => version === ledgers.get(ledgerId)?.version,
+  );
   const deletedIds = [...storedRows.keys()].filter((id) => !rows.has(id));
 
   // Another ledger's transaction can take one of the ids after they were read.
   if ((await insertExpenses(tx, newRows)) < newRows.length)
     throw new ApiError(503, 'unavailable', 'a concurrent request used the same expense id', 1);
-  await updateRecords(
-    tx,
-    expenses,
-    changedRows.filter(({ id }) => storedRows.has(id)),
-  );
+  await updateExpenses(tx, editedRows);
   if (deletedIds.length > 0) await tx.delete(expenses).where(isAnyOf(expenses.id, deletedIds));
-  await clearTombstones(
-    tx,
-    changedRows.filter(({ id }) => state.movedIds.has(id)),
-  );
-  await saveTombstones(
-    tx,
-    [...state.tombstones.values()].filter(
-      ({ ledgerId, version }) => version === ledgers.get(ledgerId)?.version,
-    ),
-  );
+  await clearTombstones(tx, movedRows);
+  await saveTombstones(tx, newTombstones);
 }

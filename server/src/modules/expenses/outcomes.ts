@@ -1,6 +1,7 @@
-import { and, eq } from 'drizzle-orm';
-import { isAnyOf, selectRecords } from '../../db/bulk';
+import { and, eq, sql } from 'drizzle-orm';
+import { defineBulkInsert, isAnyOf } from '../../db/bulk';
 import type { Transaction } from '../../db/client';
+import { defineQuery } from '../../db/query';
 import { mutationOutcomes } from '../../db/schema/mutation-outcomes';
 import { ApiError } from '../../http/api-error';
 import { createKeyReusedError } from '../idempotency/service';
@@ -16,6 +17,20 @@ export interface OutcomeLog {
   applyOnce(mutation: ExpenseMutation, apply: () => void): MutationOutcome;
   save(): Promise<void>;
 }
+
+const insertOutcomes = defineBulkInsert(mutationOutcomes);
+
+const selectOutcomes = defineQuery((executor) =>
+  executor
+    .select()
+    .from(mutationOutcomes)
+    .where(
+      and(
+        eq(mutationOutcomes.userId, sql.placeholder('userId')),
+        isAnyOf(mutationOutcomes.idempotencyKey, sql.placeholder('keys')),
+      ),
+    ),
+);
 
 /** Rethrows anything but an expected refusal. */
 export function convertToOutcome(error: unknown): MutationOutcome {
@@ -40,12 +55,7 @@ export async function loadOutcomeLog(
   now: Date,
 ): Promise<OutcomeLog> {
   const keys = mutations.flatMap(({ idempotencyKey }) => idempotencyKey ?? []);
-  const storedRows = await tx
-    .select()
-    .from(mutationOutcomes)
-    .where(
-      and(eq(mutationOutcomes.userId, userId), isAnyOf(mutationOutcomes.idempotencyKey, keys)),
-    );
+  const storedRows = await selectOutcomes(tx, { userId, keys });
   const rowsByKey = new Map(storedRows.map((row) => [row.idempotencyKey, row]));
   const newRows: OutcomeRow[] = [];
 
@@ -70,11 +80,7 @@ export async function loadOutcomeLog(
       return row.outcome;
     },
     async save() {
-      if (newRows.length === 0) return;
-      await tx
-        .insert(mutationOutcomes)
-        .select(selectRecords(mutationOutcomes, newRows))
-        .onConflictDoNothing();
+      await insertOutcomes(tx, newRows);
     },
   };
 }

@@ -10,38 +10,30 @@ import { getMemberLedgerRow } from '../ledgers/queries';
 import { serializeMedia } from '../media/schemas';
 import type { Expense, ExpenseQuery } from './schemas';
 
-const expenseColumns = {
-  id: expenses.id,
-  ledgerId: expenses.ledgerId,
-  authorId: expenses.authorId,
-  payerId: expenses.payerId,
-  categoryId: expenses.categoryId,
-  amount: expenses.amount,
-  currency: expenses.currency,
-  fxRate: expenses.fxRate,
-  amountInLedgerCurrency: expenses.amountInLedgerCurrency,
-  date: expenses.date,
-  note: expenses.note,
-  isFixed: expenses.isFixed,
-  media,
-  lat: expenses.lat,
-  lng: expenses.lng,
-  placeLabel: expenses.placeLabel,
-  recurringId: expenses.recurringId,
-  createdAt: formatTimestamp(expenses.createdAt),
-  updatedAt: formatTimestamp(expenses.updatedAt),
-};
+type MediaFields = Parameters<typeof serializeMedia>[0];
 
+const SELECT_EXPENSES = sql`
+  select expenses.id, ledger_id as "ledgerId", author_id as "authorId", payer_id as "payerId",
+    category_id as "categoryId", amount, currency, fx_rate as "fxRate",
+    amount_in_ledger_currency as "amountInLedgerCurrency", date, note, is_fixed as "isFixed",
+    lat, lng, place_label as "placeLabel", recurring_id as "recurringId",
+    ${formatTimestamp(expenses.createdAt)} as "createdAt",
+    ${formatTimestamp(expenses.updatedAt)} as "updatedAt",
+    (select to_json(fields) from (
+      select id, type, width, height, duration_sec as "durationSec", fingerprint,
+        uploaded_at as "uploadedAt"
+      from ${media} where media.id = media_id
+    ) fields where media_id is not null) as media
+  from expenses`;
+
+/** Plain SQL, because Drizzle's row mapping takes longer than the query for a page of 5,000 rows. */
 export async function selectExpenses(
   executor: Executor,
   condition: SQL | undefined,
 ): Promise<Expense[]> {
-  const rows = await executor
-    .select(expenseColumns)
-    .from(expenses)
-    .leftJoin(media, eq(media.id, expenses.mediaId))
-    .where(condition)
-    .orderBy(expenses.date, expenses.createdAt, expenses.id);
+  const { rows } = await executor.execute<Omit<Expense, 'media'> & { media: MediaFields | null }>(
+    sql`${SELECT_EXPENSES} where ${condition} order by date, created_at, id`,
+  );
   return rows.map((row) => ({ ...row, media: row.media && serializeMedia(row.media) }));
 }
 

@@ -1,5 +1,5 @@
 import { and, eq } from 'drizzle-orm';
-import { selectRecords } from '../../db/bulk';
+import { defineBulkInsert, defineBulkUpdate } from '../../db/bulk';
 import type { Transaction } from '../../db/client';
 import { expenses } from '../../db/schema/expenses';
 import type { LockedLedger } from '../ledgers/lock';
@@ -7,25 +7,10 @@ import { createTombstone, saveTombstones } from '../ledgers/tombstones';
 
 export type ExpenseRow = typeof expenses.$inferSelect;
 
-/** Bounds the size of the JSON parameter. */
-const INSERT_CHUNK_ROW_COUNT = 5000;
-
 /** The rows carry the version of their locked ledger. Skips existing ids; returns the row count. */
-export async function insertExpenses(
-  tx: Transaction,
-  rows: readonly ExpenseRow[],
-): Promise<number> {
-  let insertedCount = 0;
-  for (let start = 0; start < rows.length; start += INSERT_CHUNK_ROW_COUNT) {
-    const chunk = rows.slice(start, start + INSERT_CHUNK_ROW_COUNT);
-    const { rowCount } = await tx
-      .insert(expenses)
-      .select(selectRecords(expenses, chunk))
-      .onConflictDoNothing();
-    insertedCount += rowCount ?? 0;
-  }
-  return insertedCount;
-}
+export const insertExpenses = defineBulkInsert(expenses);
+
+export const updateExpenses = defineBulkUpdate(expenses);
 
 /** Returns the count of deleted rows. */
 export async function deleteImportedExpenses(

@@ -1,5 +1,7 @@
-import { getFirstRow, type Database, type Transaction } from '../../db/client';
+import { sql } from 'drizzle-orm';
 import { isAnyOf } from '../../db/bulk';
+import { getFirstRow, type Database, type Transaction } from '../../db/client';
+import { defineQuery } from '../../db/query';
 import { expenses } from '../../db/schema/expenses';
 import type { User } from '../../db/schema/users';
 import type { Dependencies } from '../../dependencies';
@@ -16,15 +18,12 @@ function listModifiedIds(mutations: readonly ExpenseMutation[]): string[] {
   return mutations.flatMap((mutation) => (mutation.type === 'create' ? [] : [mutation.id]));
 }
 
-function selectLedgerIds(
-  db: Database,
-  ids: readonly string[],
-): Promise<{ id: string; ledgerId: string }[]> {
-  return db
+const selectLedgerIds = defineQuery((executor) =>
+  executor
     .select({ id: expenses.id, ledgerId: expenses.ledgerId })
     .from(expenses)
-    .where(isAnyOf(expenses.id, ids));
-}
+    .where(isAnyOf(expenses.id, sql.placeholder('ids'))),
+);
 
 /** The ledgers of the modified rows. An unknown id can be an occurrence that is not stored yet. */
 async function findSourceLedgerIds(
@@ -34,12 +33,12 @@ async function findSourceLedgerIds(
   now: Date,
 ): Promise<string[]> {
   if (ids.length === 0) return [];
-  let rows = await selectLedgerIds(db, ids);
+  let rows = await selectLedgerIds(db, { ids });
   const unknownIds = new Set(ids);
   for (const { id } of rows) unknownIds.delete(id);
   if (unknownIds.size > 0) {
     await generateDerivedOccurrences(db, userId, unknownIds, now);
-    rows = await selectLedgerIds(db, ids);
+    rows = await selectLedgerIds(db, { ids });
   }
   return rows.map(({ ledgerId }) => ledgerId);
 }

@@ -1,8 +1,8 @@
 import { and, eq, isNull } from 'drizzle-orm';
-import { updateRecords } from '../../db/bulk';
 import type { Database, Transaction } from '../../db/client';
 import { expenses } from '../../db/schema/expenses';
 import { ledgers } from '../../db/schema/ledgers';
+import { updateExpenses } from '../expenses/rows';
 import { lockLedgers } from '../ledgers/lock';
 import { createConversion, loadRateLookup, type RateLookup } from './rates';
 
@@ -26,7 +26,7 @@ async function convertLedgerExpenses(
       version: ledger.version,
     }))
     .filter(({ fxRate }) => fxRate !== null);
-  await updateRecords(tx, expenses, convertedRows);
+  await updateExpenses(tx, convertedRows);
   return convertedRows.length;
 }
 

@@ -1,6 +1,7 @@
-import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../db/bulk';
 import type { Transaction } from '../../db/client';
+import { defineQuery, type Query } from '../../db/query';
 import { ledgers, memberships } from '../../db/schema/ledgers';
 import { CHANGE_CHANNEL } from '../changes/listener';
 import { createNotFoundError } from './errors';
@@ -19,59 +20,69 @@ export interface MemberLedger extends LockedLedger {
 }
 
 /** Locks in id order to avoid deadlocks, increments the versions and notifies on commit. */
-function lockMatchingLedgers(tx: Transaction, condition: SQL | undefined): Promise<LockedLedger[]> {
+function defineLockQuery(condition: SQL | undefined): Query<LockedLedger[]> {
   const lockedIds = sql`array(select id from ${ledgers} where ${condition} order by id for no key update)`;
-  return tx
-    .update(ledgers)
-    .set({ version: sql`${ledgers.version} + 1` })
-    .where(sql`${ledgers.id} = any(${lockedIds})`)
-    .returning({
-      id: ledgers.id,
-      kind: ledgers.kind,
-      name: ledgers.name,
-      currency: ledgers.currency,
-      ownerId: ledgers.ownerId,
-      version: ledgers.version,
-      notification: sql`pg_notify(${CHANGE_CHANNEL}, ${ledgers.id}::text)`,
-    });
-}
-
-/** A condition on `ledgers`: the user is a current member. */
-export function isLedgerOfUser(userId: string): SQL {
-  const isCurrent = and(eq(memberships.userId, userId), isNull(memberships.leftAt));
-  return sql`${ledgers.id} in (select ${memberships.ledgerId} from ${memberships} where ${isCurrent})`;
-}
-
-/** For writes that no member requests. Every write to a ledger's rows starts with a lock. */
-export function lockLedgers(tx: Transaction, ledgerIds: Iterable<string>): Promise<LockedLedger[]> {
-  return lockMatchingLedgers(tx, isAnyOf(ledgers.id, ledgerIds));
-}
-
-/** Locks every ledger in which the user is or was a member. */
-export function lockLedgersOfParticipant(tx: Transaction, userId: string): Promise<LockedLedger[]> {
-  return lockMatchingLedgers(
-    tx,
-    sql`${ledgers.id} in (select ${memberships.ledgerId} from ${memberships} where ${eq(memberships.userId, userId)})`,
+  return defineQuery((executor) =>
+    executor
+      .update(ledgers)
+      .set({ version: sql`${ledgers.version} + 1` })
+      .where(sql`${ledgers.id} = any(${lockedIds})`)
+      .returning({
+        id: ledgers.id,
+        kind: ledgers.kind,
+        name: ledgers.name,
+        currency: ledgers.currency,
+        ownerId: ledgers.ownerId,
+        version: ledgers.version,
+        notification: sql`pg_notify(${CHANGE_CHANNEL}, ${ledgers.id}::text)`,
+      }),
   );
 }
 
-/** A separate statement, because the locking statement's snapshot predates its wait for the lock. */
-export async function addMembers(tx: Transaction, locked: LockedLedger[]): Promise<MemberLedger[]> {
-  if (locked.length === 0) return [];
-  const periods = await tx
+function hasMembership(condition: SQL | undefined): SQL {
+  return sql`${ledgers.id} in (select ${memberships.ledgerId} from ${memberships} where ${condition})`;
+}
+
+/** A condition on `ledgers`: the user is a current member. */
+export function isLedgerOfUser(userId: string | Placeholder): SQL {
+  return hasMembership(and(eq(memberships.userId, userId), isNull(memberships.leftAt)));
+}
+
+const hasListedId = isAnyOf(ledgers.id, sql.placeholder('ledgerIds'));
+const lockByIds = defineLockQuery(hasListedId);
+const lockByIdsAndMember = defineLockQuery(
+  and(hasListedId, isLedgerOfUser(sql.placeholder('userId'))),
+);
+const lockByParticipant = defineLockQuery(
+  hasMembership(eq(memberships.userId, sql.placeholder('userId'))),
+);
+
+const selectMemberships = defineQuery((executor) =>
+  executor
     .select({
       ledgerId: memberships.ledgerId,
       userId: memberships.userId,
       leftAt: memberships.leftAt,
     })
     .from(memberships)
-    .where(
-      isAnyOf(
-        memberships.ledgerId,
-        locked.map(({ id }) => id),
-      ),
-    )
-    .orderBy(memberships.id);
+    .where(isAnyOf(memberships.ledgerId, sql.placeholder('ledgerIds')))
+    .orderBy(memberships.id),
+);
+
+/** For writes that no member requests. Every write to a ledger's rows starts with a lock. */
+export function lockLedgers(tx: Transaction, ledgerIds: Iterable<string>): Promise<LockedLedger[]> {
+  return lockByIds(tx, { ledgerIds: [...ledgerIds] });
+}
+
+/** Locks every ledger in which the user is or was a member. */
+export function lockLedgersOfParticipant(tx: Transaction, userId: string): Promise<LockedLedger[]> {
+  return lockByParticipant(tx, { userId });
+}
+
+/** A separate statement, because the locking statement's snapshot predates its wait for the lock. */
+export async function addMembers(tx: Transaction, locked: LockedLedger[]): Promise<MemberLedger[]> {
+  if (locked.length === 0) return [];
+  const periods = await selectMemberships(tx, { ledgerIds: locked.map(({ id }) => id) });
   return locked.map((ledger) => {
     const ledgerPeriods = periods.filter(({ ledgerId }) => ledgerId === ledger.id);
     return {
@@ -88,10 +99,7 @@ export async function lockMemberLedgers(
   userId: string,
   ledgerIds: Iterable<string>,
 ): Promise<MemberLedger[]> {
-  const locked = await lockMatchingLedgers(
-    tx,
-    and(isAnyOf(ledgers.id, ledgerIds), isLedgerOfUser(userId)),
-  );
+  const locked = await lockByIdsAndMember(tx, { userId, ledgerIds: [...ledgerIds] });
   return (await addMembers(tx, locked)).filter(({ memberIds }) => memberIds.includes(userId));
 }
 

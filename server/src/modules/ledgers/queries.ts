@@ -1,6 +1,7 @@
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../db/bulk';
 import type { Executor } from '../../db/client';
+import { defineQuery } from '../../db/query';
 import { expenses } from '../../db/schema/expenses';
 import { groupDeletionNotices, inviteCodes } from '../../db/schema/groups';
 import { ledgers, memberships } from '../../db/schema/ledgers';
@@ -11,28 +12,46 @@ import type { Ledger, LedgerList } from './schemas';
 
 export const hasExpenses = sql<boolean>`exists (select from ${expenses} where ${eq(expenses.ledgerId, ledgers.id)})`;
 
-async function selectLedgers(
-  executor: Executor,
-  userId: string,
-  condition?: SQL,
-): Promise<Ledger[]> {
-  const rows = await executor
+const userIdPlaceholder = sql.placeholder('userId');
+
+const selectUserLedgers = defineQuery((executor) =>
+  executor
     .select({ ledger: ledgers, invite: inviteCodes, hasExpenses })
     .from(ledgers)
-    .leftJoin(inviteCodes, and(eq(inviteCodes.ledgerId, ledgers.id), eq(ledgers.ownerId, userId)))
-    .where(and(isLedgerOfUser(userId), condition))
-    .orderBy(desc(eq(ledgers.kind, 'personal')), ledgers.createdAt, ledgers.id);
-  const periods = await executor
+    .leftJoin(
+      inviteCodes,
+      and(eq(inviteCodes.ledgerId, ledgers.id), eq(ledgers.ownerId, userIdPlaceholder)),
+    )
+    .where(isLedgerOfUser(userIdPlaceholder))
+    .orderBy(desc(eq(ledgers.kind, 'personal')), ledgers.createdAt, ledgers.id),
+);
+
+const selectPeriods = defineQuery((executor) =>
+  executor
     .select({ period: memberships, displayName: users.displayName })
     .from(memberships)
     .leftJoin(users, eq(users.id, memberships.userId))
-    .where(
-      isAnyOf(
-        memberships.ledgerId,
-        rows.map(({ ledger }) => ledger.id),
-      ),
-    )
-    .orderBy(memberships.id);
+    .where(isAnyOf(memberships.ledgerId, sql.placeholder('ledgerIds')))
+    .orderBy(memberships.id),
+);
+
+const selectDeletedGroups = defineQuery((executor) =>
+  executor
+    .select({ id: groupDeletionNotices.ledgerId, name: groupDeletionNotices.name })
+    .from(groupDeletionNotices)
+    .where(eq(groupDeletionNotices.userId, userIdPlaceholder)),
+);
+
+const selectMemberLedgerRow = defineQuery((executor) =>
+  executor
+    .select()
+    .from(ledgers)
+    .where(and(eq(ledgers.id, sql.placeholder('ledgerId')), isLedgerOfUser(userIdPlaceholder))),
+);
+
+async function selectLedgers(executor: Executor, userId: string): Promise<Ledger[]> {
+  const rows = await selectUserLedgers(executor, { userId });
+  const periods = await selectPeriods(executor, { ledgerIds: rows.map(({ ledger }) => ledger.id) });
 
   return rows.map(({ ledger, invite, hasExpenses }) => ({
     id: ledger.id,
@@ -62,7 +81,7 @@ export async function getLedger(
   userId: string,
   ledgerId: string,
 ): Promise<Ledger> {
-  const [ledger] = await selectLedgers(executor, userId, eq(ledgers.id, ledgerId));
+  const ledger = (await selectLedgers(executor, userId)).find(({ id }) => id === ledgerId);
   if (!ledger) throw createNotFoundError('ledger', ledgerId);
   return ledger;
 }
@@ -71,10 +90,7 @@ export async function getLedger(
 export async function listLedgers(executor: Executor, userId: string): Promise<LedgerList> {
   return {
     ledgers: await selectLedgers(executor, userId),
-    deletedGroups: await executor
-      .select({ id: groupDeletionNotices.ledgerId, name: groupDeletionNotices.name })
-      .from(groupDeletionNotices)
-      .where(eq(groupDeletionNotices.userId, userId)),
+    deletedGroups: await selectDeletedGroups(executor, { userId }),
   };
 }
 
@@ -84,10 +100,7 @@ export async function getMemberLedgerRow(
   userId: string,
   ledgerId: string,
 ): Promise<typeof ledgers.$inferSelect> {
-  const [ledger] = await executor
-    .select()
-    .from(ledgers)
-    .where(and(eq(ledgers.id, ledgerId), isLedgerOfUser(userId)));
+  const [ledger] = await selectMemberLedgerRow(executor, { userId, ledgerId });
   if (!ledger) throw createNotFoundError('ledger', ledgerId);
   return ledger;
 }

@@ -1,10 +1,7 @@
-import { eq } from 'drizzle-orm';
-import { expenses } from '../../db/schema/expenses';
 import { defineRoute } from '../../http/route';
 import { waitForLedgerChange } from '../changes/long-poll';
-import { idParamsSchema } from './fields';
-import { getMemberLedgerRow, listLedgers } from './queries';
-import { ledgerListSchema, ledgerSummarySchema, waitInputSchema } from './schemas';
+import { listLedgers } from './queries';
+import { ledgerListSchema, waitInputSchema } from './schemas';
 
 export const ledgerRoutes = [
   defineRoute({
@@ -25,19 +22,6 @@ export const ledgerRoutes = [
     async handle({ dependencies, user, body, createAbortSignal }) {
       await waitForLedgerChange(dependencies, user.id, body.versions, createAbortSignal());
       return listLedgers(dependencies.db, user.id);
-    },
-  }),
-  defineRoute({
-    method: 'get',
-    path: '/ledgers/{id}/summary',
-    operationId: 'getLedgerSummary',
-    summary: "Count a ledger's expenses",
-    params: idParamsSchema,
-    response: ledgerSummarySchema,
-    errors: { 404: ['ledger_not_found'] },
-    async handle({ dependencies: { db }, user, params }) {
-      await getMemberLedgerRow(db, user.id, params.id);
-      return { expenseCount: await db.$count(expenses, eq(expenses.ledgerId, params.id)) };
     },
   }),
 ];

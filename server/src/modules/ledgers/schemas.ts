@@ -35,8 +35,6 @@ export const ledgerListSchema = z
   })
   .meta({ id: 'LedgerList' });
 
-export const ledgerSummarySchema = z.object({ expenseCount: z.int() });
-
 export const groupInputSchema = z.object({ name: ledgerNameSchema, currency: currencySchema });
 
 export const ledgerChangesInputSchema = z.object({ name: ledgerNameSchema });

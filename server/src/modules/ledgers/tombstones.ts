@@ -1,5 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm';
-import { selectRecords } from '../../db/bulk';
+import { defineBulkWrite, selectRecords } from '../../db/bulk';
 import type { Transaction } from '../../db/client';
 import { tombstones } from '../../db/schema/ledgers';
 import { createRowDeletedError } from './errors';
@@ -15,16 +15,15 @@ export function createTombstone(
   return { ledgerId: ledger.id, id, entity, version: ledger.version };
 }
 
-export async function saveTombstones(tx: Transaction, rows: readonly Tombstone[]): Promise<void> {
-  if (rows.length === 0) return;
-  await tx
+export const saveTombstones = defineBulkWrite<typeof tombstones>((executor) =>
+  executor
     .insert(tombstones)
-    .select(selectRecords(tombstones, rows))
+    .select(selectRecords(tombstones))
     .onConflictDoUpdate({
       target: [tombstones.ledgerId, tombstones.id, tombstones.entity],
       set: { version: sql`excluded.version` },
-    });
-}
+    }),
+);
 
 /** A deletion beats a late creation. */
 export async function assertNotDeleted(

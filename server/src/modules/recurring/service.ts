@@ -1,6 +1,6 @@
 import { getDateInTimeZone } from '@daytile/domain/dates';
 import { MAX_RULE_COUNT } from '@daytile/domain/limits';
-import { getLastGeneratedDateOnResume } from '@daytile/domain/recurrence';
+import { getLastGeneratedDateAfterChange } from '@daytile/domain/recurrence';
 import { eq } from 'drizzle-orm';
 import { getFirstRow, type Executor, type Transaction } from '../../db/client';
 import { getApiColumns } from '../../db/columns';
@@ -114,16 +114,6 @@ async function resolveEffectiveDate(
   return getDateInTimeZone(now, author.timeZone);
 }
 
-/** Whether the change would otherwise make dates due that passed before it. */
-function shouldSkipPastDates(previous: Rule, next: Rule): boolean {
-  const isResumed = previous.paused && !next.paused;
-  const isRescheduled =
-    previous.interval !== next.interval ||
-    previous.startDate !== next.startDate ||
-    previous.endDate !== next.endDate;
-  return isResumed || (isRescheduled && previous.lastGeneratedDate !== null);
-}
-
 /** Occurrences that were due at the change keep the rule's old values. */
 export async function updateRule(
   tx: Transaction,
@@ -136,8 +126,7 @@ export async function updateRule(
   const effectiveDate = await resolveEffectiveDate(tx, row, deviceDate, now);
   const previous = await generateOccurrences(tx, ledger, row, effectiveDate, now);
   const rule = await validateRule(tx, ledger, { ...previous, ...changes });
-  if (shouldSkipPastDates(previous, rule))
-    rule.lastGeneratedDate = getLastGeneratedDateOnResume(rule, effectiveDate);
+  rule.lastGeneratedDate = getLastGeneratedDateAfterChange(previous, rule, effectiveDate);
   await tx
     .update(recurringRules)
     .set({ ...rule, version: ledger.version })
