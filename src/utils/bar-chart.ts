@@ -4,8 +4,10 @@ import { compareDescending, divideRounded, getFillRatio, sumMinorUnits } from '.
 import { listSubranges, type Period } from './periods';
 import { getTotalInRange, type SpendingSummary } from './spending-summary';
 
-/** The axis ends at this multiple of the upper quartile; a larger total is drawn truncated. */
+/** A total above this multiple of the upper quartile is an outlier and is drawn truncated. */
 const MAX_UPPER_QUARTILE_MULTIPLE = 3n;
+/** Beside an outlier, the other bars reach this share of the chart's height. */
+const REGULAR_HEIGHT_PERCENT = 80n;
 
 export interface ChartBar extends DateRange {
   total: bigint;
@@ -21,10 +23,14 @@ export interface BarChartData {
 
 function getAxisMaximum(totals: readonly bigint[]): bigint {
   const descendingTotals = totals.filter((total) => total > 0n).sort(compareDescending);
-  const maximum = descendingTotals[0] ?? 0n;
+
   const upperQuartile = descendingTotals[Math.ceil((descendingTotals.length - 1) / 4)] ?? 0n;
   const limit = upperQuartile * MAX_UPPER_QUARTILE_MULTIPLE;
-  return maximum > limit ? limit : maximum;
+  const [maximum = 0n] = descendingTotals;
+  if (maximum <= limit) return maximum;
+  const regularMaximum = descendingTotals.find((total) => total <= limit) ?? limit;
+  const paddedMaximum = (regularMaximum * 100n) / REGULAR_HEIGHT_PERCENT;
+  return paddedMaximum < maximum ? paddedMaximum : maximum;
 }
 
 /** A period in progress is averaged over the days or months that have begun. */

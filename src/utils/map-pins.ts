@@ -12,8 +12,8 @@ import {
 
 /** Expenses that still share a pin at this level, within about 30 m, count as one spot. */
 const MAX_CLUSTER_ZOOM_LEVEL = 18;
-/** In points; larger than a pin with its badge. */
-const CLUSTER_RADIUS = 68;
+/** In points; a little wider than a pin. */
+const CLUSTER_RADIUS = 56;
 
 export interface MappableExpense {
   id: string;

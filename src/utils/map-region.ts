@@ -2,11 +2,14 @@ import type { Coordinates } from '@/services/location';
 import type { MapRegion } from '@/services/map';
 
 export const MAP_TILE_SIZE = 256;
-/** Leaves room for the pins themselves and for the controls over the map. */
-const FIT_PADDING_FACTOR = 1.6;
+/** Leaves room for the pins themselves and, vertically, for the controls over the map. */
+const LAT_PADDING_FACTOR = 1.6;
+const LNG_PADDING_FACTOR = 1.35;
 /** About 400 m, so that a single pin shows its neighbourhood. */
 const MIN_FIT_DELTA = 0.004;
 const MAX_LAT_DELTA = 160;
+/** Width over height of the narrowest phone; no map shows a narrower region. */
+const MIN_ASPECT_RATIO = 0.45;
 /** Markers are mounted this fraction of the span beyond each edge, so that a pan reveals them. */
 const OVERSCAN_RATIO = 0.25;
 
@@ -30,8 +33,8 @@ function getLongitudeExtent(longitudes: readonly number[]): Extent {
   return { ...wrapped, center: wrapped.center > 180 ? wrapped.center - 360 : wrapped.center };
 }
 
-function padSpan(span: number, maximumDelta: number): number {
-  return Math.min(Math.max(span * FIT_PADDING_FACTOR, MIN_FIT_DELTA), maximumDelta);
+function clampDelta(delta: number, maximumDelta: number): number {
+  return Math.min(Math.max(delta, MIN_FIT_DELTA), maximumDelta);
 }
 
 /** The region that shows every point, or null when there is none. */
@@ -39,11 +42,13 @@ export function fitRegion(points: readonly Coordinates[]): MapRegion | null {
   if (points.length === 0) return null;
   const latExtent = getExtent(points.map(({ lat }) => lat));
   const lngExtent = getLongitudeExtent(points.map(({ lng }) => lng));
+  const latDelta = clampDelta(latExtent.span * LAT_PADDING_FACTOR, MAX_LAT_DELTA);
+  const lngDelta = Math.max(lngExtent.span * LNG_PADDING_FACTOR, latDelta * MIN_ASPECT_RATIO);
   return {
     lat: latExtent.center,
     lng: lngExtent.center,
-    latDelta: padSpan(latExtent.span, MAX_LAT_DELTA),
-    lngDelta: padSpan(lngExtent.span, 360),
+    latDelta,
+    lngDelta: clampDelta(lngDelta, 360),
   };
 }
 

@@ -1,7 +1,7 @@
 import { expect, test } from '../support/fixtures';
 import { SEED_USERS, switchLedger } from '../support/navigation';
 import { takeScreenshot } from '../support/screenshots';
-import { createExpense } from '../support/test-user';
+import { createExpense, createGroup } from '../support/test-user';
 
 test('analytics of a household', async ({ page, signIn, t }) => {
   const bars = page.getByRole('group').getByRole('button');
@@ -71,9 +71,12 @@ test('analytics while history downloads and when offline before it has', async (
   signIn,
   t,
 }) => {
+  const user = await createUser();
+  await signIn(page, user);
   await page.route('**/changes*', () => undefined);
-  await signIn(page, await createUser());
+  await createGroup(user);
   await page.getByRole('tab', { name: t('common:tabs.analytics') }).click();
+  await switchLedger(page, 'Our home');
   await page.getByRole('radio', { name: t('analytics:units.year') }).click();
   await takeScreenshot(page, 'analytics-loading');
 

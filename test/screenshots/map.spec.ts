@@ -1,9 +1,22 @@
+import type { Page } from '@playwright/test';
+
 import { expect, test } from '../support/fixtures';
 import { SEED_USERS, switchLedger } from '../support/navigation';
 import { takeScreenshot } from '../support/screenshots';
 import { createExpense } from '../support/test-user';
 
 const CITY_HALL = { lat: 37.5665, lng: 126.978 };
+
+/** A cluster zooms in, so it can take several presses to reach a card. */
+async function openAnyPin(page: Page): Promise<void> {
+  await expect(async () => {
+    await page
+      .getByTestId(/^marker:/)
+      .first()
+      .dispatchEvent('click');
+    await expect(page.getByTestId('pin-card')).toBeVisible({ timeout: 1000 });
+  }).toPass();
+}
 
 test('map of a household', async ({ page, signIn, t }) => {
   await signIn(page, SEED_USERS.owner);
@@ -12,11 +25,7 @@ test('map of a household', async ({ page, signIn, t }) => {
   await expect(page.getByTestId(/^marker:/).first()).toBeVisible();
   await takeScreenshot(page, 'map');
 
-  await page
-    .getByTestId(/^marker:/)
-    .filter({ hasNotText: /\d/ })
-    .last()
-    .click();
+  await openAnyPin(page);
   await takeScreenshot(page, 'map-card');
 
   await page.getByRole('button', { name: t('map:period.button', { period: '' }) }).click();

@@ -6,7 +6,7 @@ import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { ChartBar } from '@/utils/bar-chart';
 import type { PeriodUnit } from '@/utils/periods';
 
-const AXIS_HEIGHT = 20;
+const AXIS_HEIGHT = 18;
 const LABEL_WIDTH = 44;
 /** Every nth bar has a label. */
 const LABEL_INTERVALS: Record<PeriodUnit, number> = { week: 1, month: 7, year: 2 };

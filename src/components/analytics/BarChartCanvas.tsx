@@ -11,14 +11,14 @@ import Svg, { G, Line, Rect } from 'react-native-svg';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import type { BarChartData, ChartBar } from '@/utils/bar-chart';
 
-export const CHART_HEIGHT = 104;
+export const CHART_HEIGHT = 96;
 
 const MAX_BAR_WIDTH = 28;
 const BAR_WIDTH_RATIO = 0.72;
 const MAX_BAR_RADIUS = 8;
 const MIN_BAR_HEIGHT = 5;
 /** Distance from the top to the break that marks a truncated bar. */
-const BREAK_OFFSET = 16;
+const BREAK_OFFSET = 12;
 const RISE = { duration: 480, easing: Easing.out(Easing.cubic) };
 
 export interface BarChartCanvasProps {

@@ -18,7 +18,7 @@ import { listCategoryShares, type SpendingSummary } from '@/utils/spending-summa
 
 import { DonutChart } from './DonutChart';
 
-const COLLAPSED_ROW_COUNT = 5;
+const COLLAPSED_ROW_COUNT = 4;
 /** With less room than this, at the default text size, the legend moves below the donut. */
 const MIN_LEGEND_WIDTH = 156;
 
@@ -47,12 +47,17 @@ export function CategoryCard({
   });
   const [largestShare] = shares;
   if (!largestShare) return null;
-  const isCollapsible = shares.length > COLLAPSED_ROW_COUNT;
+  const isCollapsible = shares.length > COLLAPSED_ROW_COUNT + 1;
+  const visibleShares =
+    isCollapsible && !isExpanded ? shares.slice(0, COLLAPSED_ROW_COUNT) : shares;
 
   return (
     <Card paddingTop="$2" paddingBottom={isCollapsible ? '$1' : '$2'}>
-      <XStack flexWrap="wrap" alignItems="center" justifyContent="center" columnGap="$4">
-        <YStack paddingVertical="$2">
+      <XStack flexWrap="wrap" justifyContent="center" columnGap="$4">
+        <YStack
+          paddingVertical={isCollapsible ? '$5' : '$2'}
+          justifyContent={isCollapsible ? 'flex-start' : 'center'}
+        >
           <DonutChart
             segments={shares}
             label={t('categories.chartLabel', {
@@ -63,8 +68,13 @@ export function CategoryCard({
             centerCaption={largestShare.name}
           />
         </YStack>
-        <YStack flexGrow={1} flexShrink={1} flexBasis={MIN_LEGEND_WIDTH * fontScale}>
-          {shares.slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT).map((share) => (
+        <YStack
+          justifyContent="center"
+          flexGrow={1}
+          flexShrink={1}
+          flexBasis={MIN_LEGEND_WIDTH * fontScale}
+        >
+          {visibleShares.map((share) => (
             <Touchable
               key={share.categoryId}
               label={`${share.name}, ${share.percent}%, ${formatMinorUnits(share.total)}`}

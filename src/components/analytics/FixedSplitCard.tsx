@@ -11,7 +11,7 @@ import { allocatePercentages } from '@/utils/percentages';
 import type { SpendingSummary } from '@/utils/spending-summary';
 
 const BAR_HEIGHT = 10;
-const BAR_MARGIN = 8;
+const BAR_MARGIN = 6;
 
 export interface FixedSplitCardProps {
   summary: SpendingSummary;
@@ -45,7 +45,7 @@ export function FixedSplitCard({ summary, currency, onSelect }: FixedSplitCardPr
   ] as const;
 
   return (
-    <Card flexDirection="row" gap="$2">
+    <Card flexDirection="row" gap="$2" paddingVertical="$3.5">
       {sides.map(({ kind, total, percent, align }) => {
         const title = t(`split.${kind}`, { percent });
         return (

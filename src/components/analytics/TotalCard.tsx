@@ -66,7 +66,7 @@ export function TotalCard({
         {changePercent !== null && <ChangeCaption period={period} changePercent={changePercent} />}
         <PendingRateBadge count={summary.pendingCount} />
       </YStack>
-      {status === 'loading' && <Skeleton height={154} />}
+      {status === 'loading' && <Skeleton height={144} />}
       {status === 'ready' && (
         <BarChart
           period={period}

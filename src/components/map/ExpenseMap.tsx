@@ -37,7 +37,7 @@ export function ExpenseMap({ expenses, fittedRegion, currency }: ExpenseMapProps
   const { width } = useWindowDimensions();
   const colorScheme = useThemeName() === 'dark' ? 'dark' : 'light';
   const mapRef = useRef<MapHandle>(null);
-  const [visibleRegion, setVisibleRegion] = useState<MapRegion | null>(null);
+  const [visibleRegion, setVisibleRegion] = useState(fittedRegion);
   const [selectedIds, setSelectedIds] = useState(NO_SELECTION);
   const pinIndex = useMemo(() => createPinIndex(expenses), [expenses]);
   const selectedExpenses = useMemo(
@@ -70,15 +70,14 @@ export function ExpenseMap({ expenses, fittedRegion, currency }: ExpenseMapProps
         onRegionChange={setVisibleRegion}
         onPress={() => setSelectedIds(NO_SELECTION)}
       >
-        {visibleRegion &&
-          listPins(pinIndex, visibleRegion, width).map((pin) => (
-            <PinMarker
-              key={pin.cover.id}
-              pin={pin}
-              isSelected={selectedIds.has(pin.cover.id)}
-              onPress={() => openPin(pin)}
-            />
-          ))}
+        {listPins(pinIndex, visibleRegion, width).map((pin) => (
+          <PinMarker
+            key={pin.cover.id}
+            pin={pin}
+            isSelected={selectedIds.has(pin.cover.id)}
+            onPress={() => openPin(pin)}
+          />
+        ))}
       </maps.MapView>
       <YStack
         position="absolute"

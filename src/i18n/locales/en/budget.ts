@@ -22,7 +22,7 @@ export const budget = {
   ownerOnly: 'Only {{name}}, the group’s owner, can change the budget.',
   empty: {
     title: 'No monthly budget yet',
-    message: 'Set an amount, and the calendar shows what is left and what you can spend a day.',
+    message: 'Set one to see what is left and how much you can spend each day.',
     memberMessage: 'Once it is set, the calendar shows what is left each day.',
   },
 } as const;

@@ -11,7 +11,7 @@ export const recurring = {
     title: 'Let rent record itself',
     message: 'Add rent, subscriptions or a transit pass once. Each is recorded on its due date.',
   },
-  expired: 'Your plan has ended. These keep recording, but adding one needs a plan.',
+  expired: 'Adding one needs a plan. Existing ones keep recording.',
   seePlans: 'See plans',
   form: {
     newTitle: 'New recurring expense',

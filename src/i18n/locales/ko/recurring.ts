@@ -14,8 +14,7 @@ export const recurring: Translation<typeof english> = {
     title: '월세는 알아서 기록돼요',
     message: '월세, 구독료, 정기권을 한 번만 등록하면 결제일마다 자동으로 기록돼요.',
   },
-  expired:
-    '이용 기간이 끝났어요. 등록한 지출은 계속 기록되지만, 새로 추가하려면 이용권이 필요해요.',
+  expired: '새로 추가하려면 이용권이 필요해요. 등록한 지출은 계속 기록돼요.',
   seePlans: '이용권 보기',
   form: {
     newTitle: '새 반복 지출',
