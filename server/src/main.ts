@@ -18,11 +18,12 @@ await runProgram(async () => {
     oidcEndpoints: OIDC_ENDPOINTS,
     purchaseVerifier: null,
   });
+  const terminationRequested = waitForTerminationSignal();
   const jobsFinished = runJobsUntilShutdown(runtime.dependencies);
   const httpServer = await startHttpServer(createApp(runtime.dependencies), { port: config.port });
   logger.info({ port: httpServer.port }, 'listening');
 
-  await waitForTerminationSignal();
+  await terminationRequested;
   logger.info('shutting down');
   runtime.beginShutdown();
   await Promise.all([httpServer.drain(), jobsFinished]);
