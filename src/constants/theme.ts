@@ -122,6 +122,7 @@ export const RADII = { cell: 11, thumbnail: 12, button: 16, card: 20, sheet: 28,
 export const SHADOWS = {
   raised: '0 1px 3px rgba(17, 20, 24, 0.14)',
   floating: '0 6px 24px rgba(17, 20, 24, 0.16)',
+  marker: '0 2px 8px rgba(17, 20, 24, 0.28)',
   accent: '0 6px 16px rgba(22, 104, 227, 0.36)',
 };
 

@@ -1,7 +1,9 @@
-export const DAYS_PER_WEEK = 7;
+const DAYS_PER_WEEK = 7;
 export const CELL_GAP = 3;
 export const WEEKDAY_ROW_HEIGHT = 26;
 
+/** Holds a day number above a total; an area too small for it scrolls. */
+const MIN_CELL_HEIGHT = 36;
 const MAX_CELL_ASPECT_RATIO = 1.66;
 
 /** Below this height-to-width ratio a cell is no longer a portrait, so the card gives way. */
@@ -16,7 +18,7 @@ export interface Size {
 export function fitCellHeight(area: Size, weekCount: number): number {
   const maxHeight = (area.width / DAYS_PER_WEEK - CELL_GAP) * MAX_CELL_ASPECT_RATIO;
   const availableHeight = (area.height - WEEKDAY_ROW_HEIGHT) / weekCount - CELL_GAP;
-  return Math.max(Math.floor(Math.min(availableHeight, maxHeight)), 0);
+  return Math.max(Math.floor(Math.min(availableHeight, maxHeight)), MIN_CELL_HEIGHT);
 }
 
 export function canFitCard(area: Size, weekCount: number, cardHeight: number): boolean {

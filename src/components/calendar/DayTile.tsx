@@ -9,8 +9,7 @@ import { RADII, type ThemeColorName } from '@/constants/theme';
 import { useMediaSource } from '@/hooks/useMediaSource';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { useThemeColors } from '@/hooks/useThemeColors';
-import type { CalendarDay } from '@/utils/calendar';
-import { TINT_COLORS } from './tint-colors';
+import type { CalendarDay, TintStep } from '@/utils/calendar';
 
 export interface DayTileProps {
   date: string;
@@ -19,6 +18,13 @@ export interface DayTileProps {
   emptyColor: ThemeColorName | null;
   isTotalHidden?: boolean;
 }
+
+const TINT_COLORS: Record<TintStep, { background: ThemeColorName; foreground: ThemeColorName }> = {
+  1: { background: 'tint1', foreground: 'text' },
+  2: { background: 'tint2', foreground: 'text' },
+  3: { background: 'tint3', foreground: 'text' },
+  4: { background: 'tint4', foreground: 'onInverse' },
+};
 
 const MAX_TEXT_SCALE = 1.15;
 const SCRIM_LOCATIONS = [0, 0.42, 0.58, 1] as const;
@@ -73,10 +79,9 @@ export function DayTile({
       </AppText>
       {day && !isTotalHidden && (
         <View style={styles.total}>
-          {day.pendingCount > 0 && (
+          {day.pendingCount === day.expenses.length ? (
             <Icon icon={Clock} size={10} color={foreground} strokeWidth={2.5} />
-          )}
-          {day.pendingCount < day.expenses.length && (
+          ) : (
             <AppText variant="micro" {...textProps} style={[styles.totalText, shadowStyle]}>
               {formatCompactAmount(day.total)}
             </AppText>
@@ -99,7 +104,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    gap: 2,
   },
   textShadow: { textShadowOffset: { width: 0, height: 0.5 }, textShadowRadius: 3 },
   totalText: { letterSpacing: -0.25 },

@@ -40,7 +40,7 @@ export function DayScreen({ date }: DayScreenProps): ReactElement {
   }
 
   function renderContent(): ReactElement {
-    if (status === 'error') return <ErrorState message={t('loadFailed')} onRetry={retry} />;
+    if (status === 'error' && !day) return <ErrorState message={t('loadFailed')} onRetry={retry} />;
     if (status === 'loading') {
       return (
         <YStack gap="$3.5" paddingHorizontal="$page" paddingTop="$1">
@@ -79,7 +79,7 @@ export function DayScreen({ date }: DayScreenProps): ReactElement {
         )}
         ListHeaderComponent={
           <View paddingTop="$1" paddingBottom="$3.5">
-            <DayHero day={day} currency={ledger.currency} />
+            <DayHero date={date} day={day} currency={ledger.currency} />
           </View>
         }
         maintainVisibleContentPosition={{ disabled: true }}

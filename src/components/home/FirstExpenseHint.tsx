@@ -8,7 +8,7 @@ export function FirstExpenseHint(): ReactElement {
   const { t } = useTranslation('home');
 
   return (
-    <YStack alignItems="center">
+    <YStack alignItems="center" paddingBottom="$1.5">
       <View
         backgroundColor="$inverse"
         borderRadius="$button"

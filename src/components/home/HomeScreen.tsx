@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BudgetBar } from '@/components/budget/BudgetBar';
 import { MonthGrid } from '@/components/calendar/MonthGrid';
 import { ExpenseCard } from '@/components/expenses/ExpenseCard';
@@ -15,6 +15,7 @@ import { useCalendarMonth } from '@/hooks/useCalendarMonth';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useHomeMonth } from '@/hooks/useHomeMonth';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
+import { usePreloadAdjacentMonths } from '@/hooks/usePreloadAdjacentMonths';
 import { useToday } from '@/hooks/useToday';
 import { countWeeksInMonth, findLatestExpense } from '@/utils/calendar';
 import { canFitCard, fitCellHeight } from '@/utils/calendar-layout';
@@ -38,14 +39,16 @@ export function HomeScreen(): ReactElement {
   const { month, savedExpense } = homeMonth;
   const { status, expenses, calendar, retry } = useCalendarMonth(ledger, month);
   const alert = useHomeAlert(status === 'error', retry);
-  const [area, measureArea] = useMeasuredSize();
+  const [viewport, measureArea] = useMeasuredSize();
+  usePreloadAdjacentMonths(ledger.id, month);
 
+  const area = viewport && { ...viewport, width: viewport.width - 2 * GRID_MARGIN };
   const weekCount = countWeeksInMonth(month);
   const isEmpty = status === 'ready' && expenses.length === 0;
   const hasHint = isEmpty && !ledger.hasExpenses && alert === null;
   const latestExpense = findLatestExpense(expenses);
   const cardHeight = CARD_HEIGHT * Math.max(fontScale, 1);
-  const hasCard = !hasHint && area !== null && canFitCard(area, weekCount, cardHeight);
+  const hasCard = !hasHint && !alert && area !== null && canFitCard(area, weekCount, cardHeight);
 
   function renderDay(date: string): ReactElement {
     if (status === 'loading') return <Skeleton height="100%" radius={RADII.cell} />;
@@ -70,7 +73,13 @@ export function HomeScreen(): ReactElement {
       <View style={styles.budget}>
         <BudgetBar ledger={ledger} month={month} spentAmount={calendar.total} />
       </View>
-      <View style={styles.area} onLayout={measureArea}>
+      <ScrollView
+        style={styles.area}
+        contentContainerStyle={styles.areaContent}
+        alwaysBounceVertical={false}
+        showsVerticalScrollIndicator={false}
+        onLayout={measureArea}
+      >
         {area && (
           <PeriodPager periodKey={month} onStep={homeMonth.stepMonth}>
             <MonthGrid
@@ -93,7 +102,7 @@ export function HomeScreen(): ReactElement {
             )}
           </View>
         )}
-      </View>
+      </ScrollView>
       <View style={styles.footer}>
         {alert && <InlineMessage {...alert} />}
         {hasHint && <FirstExpenseHint />}
@@ -104,7 +113,8 @@ export function HomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   budget: { paddingHorizontal: PAGE_MARGIN },
-  area: { flex: 1, marginHorizontal: GRID_MARGIN, marginTop: 2, marginBottom: SECTION_GAP / 2 },
+  area: { flex: 1, marginTop: 2, marginBottom: SECTION_GAP / 2 },
+  areaContent: { flexGrow: 1, paddingHorizontal: GRID_MARGIN },
   card: {
     flex: 1,
     justifyContent: 'center',

@@ -1,14 +1,13 @@
 import type { CurrencyCode } from '@daytile/domain/currencies';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { View, XStack, YStack } from 'tamagui';
+import { PendingRateBadge } from '@/components/analytics/PendingRateBadge';
 import { Amount } from '@/components/ui/Amount';
 import { AppText } from '@/components/ui/AppText';
-import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Touchable } from '@/components/ui/Touchable';
@@ -86,14 +85,7 @@ export function MonthSummary({ homeMonth, calendar, currency }: MonthSummaryProp
           onPress={() => stepMonth(1)}
         />
       </XStack>
-      {calendar !== null && calendar.pendingCount > 0 && (
-        <Badge
-          isPlain
-          tone="warning"
-          icon={Clock}
-          text={t('common:pendingRateCount', { count: calendar.pendingCount })}
-        />
-      )}
+      <PendingRateBadge count={calendar?.pendingCount ?? 0} />
     </YStack>
   );
 }

@@ -16,7 +16,7 @@ export function AvatarStack({ members, size = 26 }: AvatarStackProps): ReactElem
       {members.slice(0, MAX_AVATAR_COUNT).map(({ userId, displayName }, index) => (
         <View
           key={userId}
-          marginLeft={index === 0 ? 0 : -size * 0.36}
+          marginLeft={index === 0 ? 0 : -size * 0.28}
           padding={RING_WIDTH}
           borderRadius="$full"
           backgroundColor="$card"

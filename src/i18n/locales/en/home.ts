@@ -25,7 +25,7 @@ export const home = {
     shareFailed: 'The picture couldn’t be shared. Try again.',
     dayCount_one: '{{count}} day recorded',
     dayCount_other: '{{count}} days recorded',
-    emptyMessage: 'Record an expense and its photo will fill a day.',
+    emptyMessage: 'Each expense you record fills its day with a photo or a colour.',
     backToCalendar: 'Back to the calendar',
   },
 } as const;
