@@ -14,12 +14,10 @@ export function resetSyncEpoch(db: Database, now: Date): Promise<number> {
       tx,
       rows.map(({ id }) => id),
     );
-    await tx
-      .update(ledgers)
-      .set({
-        epoch: sql`gen_random_uuid()`,
-        version: sql`greatest(${ledgers.version}, ${now.getTime()})`,
-      });
+    await tx.update(ledgers).set({
+      epoch: sql`gen_random_uuid()`,
+      version: sql`greatest(${ledgers.version}, ${now.getTime()})`,
+    });
     return rows.length;
   });
 }

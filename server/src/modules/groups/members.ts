@@ -6,7 +6,7 @@ import { users } from '../../db/schema/users';
 import { ApiError } from '../../http/api-error';
 import { isLedgerOfUser, type LockedLedger } from '../ledgers/lock';
 
-const MAX_LEDGER_COUNT = 100;
+export const MAX_LEDGER_COUNT = 100;
 
 /** Serialises one user's joins and group creations with each other and with account deletion. */
 export async function lockOnboardedUser(tx: Transaction, userId: string): Promise<void> {
