@@ -47,9 +47,9 @@ export function createProfileActions(
   // One request at a time, so that a slow refresh cannot overwrite a later change.
   const mutex = new Mutex();
 
-  function saveProfile(request: (account: Account) => Promise<Profile>): Promise<void> {
-    return mutex.runExclusive(async () => {
-      const account = getAccount();
+  async function saveProfile(request: (account: Account) => Promise<Profile>): Promise<void> {
+    const account = getAccount();
+    await mutex.runExclusive(async () => {
       const profile = await request(account);
       if (JSON.stringify(profile) === JSON.stringify(getProfile())) return;
       await ensureLedgers(account, profile);

@@ -28,6 +28,7 @@ function compareExpenses(left: Expense, right: Expense): number {
 }
 
 export function createExpenseView(store: AccountStore, sources: ExpenseSources): ExpenseView {
+  const memoizeBaseRows = createListMemo<Expense>();
   const memoizeMonth = createListMemo<Expense>();
   const queuedExpensesByQueue = new WeakMap<QueueEntry[], Map<string, Expense | null>>();
 
@@ -48,24 +49,41 @@ export function createExpenseView(store: AccountStore, sources: ExpenseSources):
       .filter((row) => row.ledgerId === ledgerId);
   }
 
-  function getMonthExpenses(ledgerId: string, month: string): Expense[] {
+  /** The server's rows and the due occurrences that it has not stored, in order. */
+  function getBaseRows(ledgerId: string, month: string): Expense[] {
     const monthKey = getMonthKey(ledgerId, month);
     const storedRows = store.getState().months[monthKey];
-    const queuedExpenses = getQueuedExpenses();
     const occurrences = sources.getOccurrences(ledgerId);
     const categories = sources.getCategories(ledgerId);
 
-    return memoizeMonth(monthKey, [storedRows, queuedExpenses, occurrences, categories], () => {
-      const isInMonth = ({ date }: Expense): boolean => date.startsWith(month);
+    return memoizeBaseRows(monthKey, [storedRows, occurrences, categories], () => {
       const serverRows = storedRows ?? [];
       const unstoredOccurrences = occurrences
-        .filter(isInMonth)
+        .filter(({ date }) => date.startsWith(month))
         .filter((occurrence) => !serverRows.some(({ id }) => id === occurrence.id));
-      const rows = [...serverRows, ...unstoredOccurrences]
-        .filter(({ id }) => !queuedExpenses.has(id))
-        .concat(listQueuedRows(ledgerId).filter(isInMonth));
-      return reassignDeletedCategories(rows, categories).sort(compareExpenses);
+      return reassignDeletedCategories([...serverRows, ...unstoredOccurrences], categories).sort(
+        compareExpenses,
+      );
     });
+  }
+
+  function getMonthExpenses(ledgerId: string, month: string): Expense[] {
+    const baseRows = getBaseRows(ledgerId, month);
+    const queuedExpenses = getQueuedExpenses();
+    const categories = sources.getCategories(ledgerId);
+
+    return memoizeMonth(
+      getMonthKey(ledgerId, month),
+      [baseRows, queuedExpenses, categories],
+      () => {
+        const unchangedRows = baseRows.filter(({ id }) => !queuedExpenses.has(id));
+        const queuedRows = listQueuedRows(ledgerId).filter(({ date }) => date.startsWith(month));
+        if (queuedRows.length === 0) return unchangedRows;
+        return [...unchangedRows, ...reassignDeletedCategories(queuedRows, categories)].sort(
+          compareExpenses,
+        );
+      },
+    );
   }
 
   function findUnderlyingRow(id: string): Expense | null {

@@ -112,7 +112,7 @@ test('an edit that is refused with 403 is reverted with a notice', async () => {
   expect(device.notices).toEqual([{ type: 'change-reverted', code: 'forbidden' }]);
 });
 
-test('a deletion on another device beats a queued edit', async () => {
+test('a deletion on another device beats a queued edit, with a notice', async () => {
   const { device, server, ledger, putServerExpense } = await createSyncFixture();
   const expense = putServerExpense();
   await device.sync();
@@ -123,7 +123,21 @@ test('a deletion on another device beats a queued edit', async () => {
   await device.sync();
 
   expect(await device.listExpenses()).toEqual([]);
+  expect(device.notices).toEqual([{ type: 'change-reverted', code: 'expense_not_found' }]);
+});
+
+test('deleting an expense that is already deleted gives no notice', async () => {
+  const { device, server, putServerExpense } = await createSyncFixture();
+  const expense = putServerExpense();
+  await device.sync();
+  await device.account.expenses.deleteExpense(expense);
+  server.database.expenseRefusals.set(expense.id, { status: 404, code: 'expense_not_found' });
+
+  await device.restart();
+  await device.sync();
+
   expect(device.state.queue).toEqual([]);
+  expect(device.notices).toEqual([]);
 });
 
 describe('a refused creation', () => {

@@ -4,14 +4,18 @@ import type { ApiClient } from '@/api/client';
 import { type ApiError, type ErrorCode, isRefusal, isRefusalStatus } from '@/api/errors';
 
 import type { AccountContext } from './context';
-import { type ExpenseMutation, isCreation, isExpenseMutation, type QueueEntry } from './mutations';
+import {
+  type ExpenseMutation,
+  isCreation,
+  isDeletion,
+  isExpenseMutation,
+  type QueueEntry,
+} from './mutations';
 import type { Notice } from './notices';
 import { sendExpenses } from './send-expenses';
 import { sendMutation } from './send-mutation';
 
-/** Someone deleted the row first, and a deletion beats a late change. */
-const DELETED_ROW_CODES: ErrorCode[] = [
-  'row_deleted',
+const MISSING_ROW_CODES: ErrorCode[] = [
   'expense_not_found',
   'category_not_found',
   'recurring_not_found',
@@ -55,14 +59,13 @@ async function settleRefusal(
     .queue.some((queued) => queued.sequence === sequence);
   if (isMergedIntoFailedCreation) return null;
 
-  const isRowDeleted = DELETED_ROW_CODES.includes(code);
-  if (isCreation(mutation) && !isRowDeleted) {
-    return (await queue.markFailed({ ...entry, mutation }, code))
-      ? { type: 'creation-failed' }
-      : null;
+  if (isCreation(mutation) && code !== 'row_deleted') {
+    const isListed = await queue.markFailed({ ...entry, mutation }, code);
+    return isListed ? { type: 'creation-failed' } : null;
   }
   await queue.remove([sequence]);
-  return isRowDeleted || mutation.type === 'rule.generate'
+  const isAlreadyDeleted = isDeletion(mutation) && MISSING_ROW_CODES.includes(code);
+  return isAlreadyDeleted || mutation.type === 'rule.generate'
     ? null
     : { type: 'change-reverted', code };
 }
