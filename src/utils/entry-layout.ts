@@ -19,7 +19,7 @@ export function getEntryLayout(safeHeight: number): EntryLayout {
   return {
     keyHeight: Math.min(MIN_KEY_HEIGHT + Math.floor(extraKeyHeight), MAX_KEY_HEIGHT),
     categoryRowCount: isCompact ? 1 : 2,
-    amountSize: isCompact ? 38 : 50,
+    amountSize: isCompact ? 34 : 50,
     isCompact,
   };
 }

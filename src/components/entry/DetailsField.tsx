@@ -26,7 +26,8 @@ export function DetailsField({
   const { t: translateCommon } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const { updateDraft } = store.getState();
-  const text = [placeLabel.trim(), draft.note.trim()].filter(Boolean).join(' · ');
+  const hasNote = draft.note.trim() !== '';
+  const text = [draft.note.trim(), placeLabel.trim()].filter(Boolean).join(' · ');
   const noteError = findFieldError(noteSchema, draft.note, translateCommon);
   const placeError = findFieldError(placeLabelSchema, placeLabel, translateCommon);
 
@@ -42,7 +43,7 @@ export function DetailsField({
         onPress={() => setIsOpen(true)}
         style={styles.field}
       >
-        {placeLabel.trim() !== '' && <Icon icon={MapPin} size={14} color="textMuted" />}
+        {text !== '' && !hasNote && <Icon icon={MapPin} size={14} color="textMuted" />}
         <AppText variant="callout" color={text ? 'text' : 'textMuted'} numberOfLines={1}>
           {text || t('details.add')}
         </AppText>
@@ -83,7 +84,7 @@ const styles = StyleSheet.create({
     gap: 4,
     height: MIN_TARGET_SIZE,
     // The target overlaps the amount and the gap below, which are not tappable.
-    marginTop: -10,
-    marginBottom: -8,
+    marginTop: -12,
+    marginBottom: -9,
   },
 });

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { XStack, YStack } from 'tamagui';
 
 import type { Expense } from '@/api/types';
@@ -13,7 +14,6 @@ import { useLedgers } from '@/hooks/useLedgers';
 import { useProfile } from '@/hooks/useProfile';
 import type { ExpenseFields } from '@/stores/account';
 import type { EntryFormStore } from '@/stores/entryFormStore';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EntryPanel } from './EntryPanel';
 import { EntryStatus } from './EntryStatus';
@@ -69,7 +69,12 @@ export function EntryForm({
         }
         trailing={headerAction}
       />
-      <YStack flex={1} justifyContent="center" paddingHorizontal="$page">
+      <YStack
+        flex={1}
+        justifyContent="center"
+        paddingHorizontal="$page"
+        marginTop={isCompact ? -4 : 0}
+      >
         <XStack flex={1} maxHeight={isCompact ? 156 : 176} gap="$3">
           <MediaPreview model={model} caption={previewCaption} />
           <EntrySummary model={model} />

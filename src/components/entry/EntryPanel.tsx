@@ -34,7 +34,7 @@ export function EntryPanel({
   const today = useToday();
   const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
   const { updateDraft, pressKey } = store.getState();
-  const padding = isCompact ? 8 : 12;
+  const padding = isCompact ? 6 : 12;
   const relativeDate = formatRelativeDate(date, today);
   const dateText =
     date === today && !isCompact

@@ -1,10 +1,14 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CopyCheck from 'lucide-react-native/icons/copy-check';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { YStack } from 'tamagui';
 import { useStore } from 'zustand';
 
-import { InlineMessage } from '@/components/ui/InlineMessage';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 import { useAccess } from '@/hooks/useAccess';
 import { useAmountErrorMessage } from '@/hooks/useAmountErrorMessage';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
@@ -14,6 +18,7 @@ import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 
 import { AmountChips } from './AmountChips';
 import { ConversionBar } from './ConversionBar';
+import { StatusRow } from './StatusRow';
 
 export interface EntryStatusProps {
   model: EntryModel;
@@ -35,28 +40,42 @@ export function EntryStatus({ model, error }: EntryStatusProps): ReactElement {
 
   function renderStatus(): ReactElement | null {
     const message = amountError ?? error;
-    if (message !== null) return <InlineMessage tone="danger" message={message} />;
+    if (message !== null) return <StatusRow tone="danger" icon={CircleAlert} title={message} />;
     if (original === null && !hasAccess) {
-      const action = { label: t('seePlans'), onPress: requireAccess };
-      return <InlineMessage icon={Lock} message={t('accessExpired')} action={action} />;
+      return (
+        <Touchable
+          label={`${t('accessExpired')}, ${t('seePlans')}`}
+          feedback="fade"
+          onPress={requireAccess}
+        >
+          <StatusRow
+            tone="accent"
+            icon={Lock}
+            title={t('accessExpired')}
+            trailing={<Icon icon={ChevronRight} size={18} color="onAccentSubtle" />}
+          />
+        </Touchable>
+      );
     }
     if (draft.currency !== ledger.currency) return <ConversionBar model={model} />;
     if (duplicate) {
       const amount = formatMoney(duplicate.amount, duplicate.currency);
       const date = formatDate(duplicate.date, 'dayMonthShort');
       return (
-        <InlineMessage tone="warning" message={t('media.alreadyRecorded', { amount, date })} />
+        <StatusRow
+          tone="warning"
+          icon={CopyCheck}
+          title={t('media.alreadyRecorded', { amount, date })}
+        />
       );
     }
     if (suggestedAmounts.length === 0) return null;
     return <AmountChips amounts={suggestedAmounts} onSelect={store.getState().setAmount} />;
   }
 
-  const status = renderStatus();
-  const gap = isCompact ? '$0.5' : '$1.5';
   return (
-    <YStack paddingHorizontal="$page" paddingVertical={gap}>
-      {status}
+    <YStack paddingHorizontal="$page" paddingVertical={isCompact ? '$0.5' : '$2'}>
+      {renderStatus()}
     </YStack>
   );
 }

@@ -69,7 +69,7 @@ export function MediaPreview({ model, caption }: MediaPreviewProps): ReactElemen
         {storedMedia && <MediaImage media={storedMedia} />}
         {capturedMedia && !isUnreadable && (
           <Image
-            alt=""
+            accessibilityLabel=""
             source={{ uri: capturedMedia.previewUri }}
             contentFit="cover"
             cachePolicy="none"

@@ -46,7 +46,7 @@ const KEY_ICONS: Partial<Record<KeypadKey, LucideIcon>> = {
   '+': Plus,
   '-': Minus,
 };
-const KEY_GAP = 7;
+const KEY_GAP = 6;
 
 export function Keypad({
   hasDecimals,

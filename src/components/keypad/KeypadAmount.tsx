@@ -14,6 +14,8 @@ export interface KeypadAmountProps {
   align: 'center' | 'right';
 }
 
+const CALCULATION_GAP_RATIO = 0.18;
+
 /** One operand is shown as typed; a calculation is shown above its result. */
 export function KeypadAmount({
   expression,
@@ -34,12 +36,12 @@ export function KeypadAmount({
           numberOfLines={1}
           ellipsizeMode="head"
           allowFontScaling={false}
-          style={{ position: 'absolute', left: 0, right: 0, top: -8 }}
+          style={{ position: 'absolute', left: 0, right: 0, top: -6 }}
         >
           {typedText}
         </AppText>
       )}
-      <View style={{ paddingTop: 4 }}>
+      <View style={{ paddingTop: size * CALCULATION_GAP_RATIO }}>
         <Amount
           testID="typed-amount"
           amount={evaluateExpression(expression, currency)}

@@ -73,7 +73,7 @@ export const entry = {
     equation: '1 {{from}} = {{rate}} {{to}}',
     typed: 'your rate',
     retained: 'saved rate',
-    pendingHint: 'Converts once a rate arrives, or tap to enter one',
+    pendingHint: 'Converts later, or tap to enter a rate',
     modes: { rate: 'Rate', charged: 'Amount charged' },
     rateHint: '{{to}} for 1 {{from}}',
     chargedHint: 'What your card charged for {{amount}}',

@@ -1,6 +1,6 @@
 export const search = {
   label: 'Search {{ledger}}',
-  placeholder: 'Note, place, category or amount',
+  placeholder: 'Note, place or amount',
   clearQuery: 'Clear the search',
   clearFilters: 'Clear filters',
   showGrid: 'Show as a photo grid',

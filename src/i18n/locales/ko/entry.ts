@@ -76,7 +76,7 @@ export const entry: Translation<typeof english> = {
     equation: '1 {{from}} = {{rate}} {{to}}',
     typed: '직접 입력',
     retained: '저장된 환율',
-    pendingHint: '환율을 받으면 환산해요. 눌러서 입력할 수도 있어요',
+    pendingHint: '나중에 환산하거나 눌러서 입력해요',
     modes: { rate: '환율', charged: '청구 금액' },
     rateHint: '1 {{from}}당 {{to}}',
     chargedHint: '{{amount}} 결제로 카드에 청구된 금액',

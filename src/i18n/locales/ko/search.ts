@@ -3,7 +3,7 @@ import type { search as english } from '../en/search';
 
 export const search: Translation<typeof english> = {
   label: '{{ledger}}에서 검색',
-  placeholder: '메모, 장소, 카테고리, 금액',
+  placeholder: '메모, 장소, 금액 검색',
   clearQuery: '검색어 지우기',
   clearFilters: '필터 지우기',
   showGrid: '사진으로 보기',
