@@ -1,12 +1,20 @@
 import { type ImagePickerAsset, launchImageLibraryAsync } from 'expo-image-picker';
-import { parse } from 'exifr';
+import ExifReader from 'exifreader';
 
 import type { Gallery, GalleryAsset } from '@/services/gallery';
 
 /** Returns the tags in Android's shape, with signed decimal degrees. */
 async function readExif(file: File): Promise<GalleryAsset['exif']> {
-  const tags = await parse(file, { reviveValues: false }).catch(() => undefined);
-  return tags ? { ...tags, GPSLatitude: tags.latitude, GPSLongitude: tags.longitude } : null;
+  try {
+    const { exif, gps } = ExifReader.load(await file.arrayBuffer(), { expanded: true });
+    return {
+      DateTimeOriginal: exif?.DateTimeOriginal?.description,
+      GPSLatitude: gps?.Latitude,
+      GPSLongitude: gps?.Longitude,
+    };
+  } catch {
+    return null;
+  }
 }
 
 async function convertAsset({

@@ -1,8 +1,6 @@
 import type { Installation } from '@/services/device-state';
 import { cryptography } from '@/services/native/cryptography';
 
-import { version } from '../../package.json';
-
 const STORAGE_KEY = 'dev.installation-id';
 
 export const installation: Installation = {
@@ -11,5 +9,4 @@ export const installation: Installation = {
     localStorage.setItem(STORAGE_KEY, id);
     return id;
   },
-  appVersion: version,
 };

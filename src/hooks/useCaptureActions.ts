@@ -33,6 +33,7 @@ export interface CaptureActions {
   captureFromCamera(): void;
   pickFromGallery(): void;
   skipMedia(): void;
+  clearError(): void;
 }
 
 export function useCaptureActions({
@@ -96,5 +97,9 @@ export function useCaptureActions({
     captureFromCamera: () => action.run(readCamera),
     pickFromGallery: () => action.run(readGallery),
     skipMedia: () => handoff.startEntry(null, date),
+    clearError() {
+      setMediaError(null);
+      action.clearError();
+    },
   };
 }

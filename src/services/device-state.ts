@@ -14,7 +14,6 @@ export interface AppState {
 export interface Installation {
   /** Stable for this device, across a reinstall where the platform allows it. */
   getId(): Promise<string>;
-  appVersion: string;
 }
 
 export interface BackgroundTask {

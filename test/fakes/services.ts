@@ -65,7 +65,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     fetch,
     clock: systemClock,
     cryptography,
-    installation: { getId: async () => installationId, appVersion: '1.0.0' },
+    installation: { getId: async () => installationId },
     storage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
     network: createFakeNetwork(),

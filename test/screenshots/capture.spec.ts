@@ -1,4 +1,5 @@
-import { openCapture } from '../support/entry';
+import { createVideoFile } from '../fakes/video-file';
+import { openCapture, openEntryWithoutMedia } from '../support/entry';
 import { expect, test } from '../support/fixtures';
 import { pickFromGallery } from '../support/gallery';
 import { SEED_USERS } from '../support/navigation';
@@ -42,3 +43,25 @@ for (const setting of ['prompt', 'denied'] as const) {
     await takeScreenshot(page, `capture-permission-${setting}`);
   });
 }
+
+test('capture when the camera fails to start', async ({ page, t }) => {
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('camera is in use'));
+  });
+  await openCapture(page);
+  await expect(page.getByRole('heading', { name: t('capture:camera.failedTitle') })).toBeVisible();
+  await takeScreenshot(page, 'capture-camera-failed');
+});
+
+test('capture to replace media', async ({ page, t }) => {
+  await openEntryWithoutMedia(page);
+  await page.getByRole('button', { name: t('entry:media.add') }).click();
+  await expect(page.getByRole('button', { name: t('capture:takePhoto') })).toBeEnabled();
+  await takeScreenshot(page, 'capture-replace');
+
+  await pickFromGallery(page, [
+    { name: 'a.mp4', mimeType: 'video/mp4', buffer: await createVideoFile({ durationSec: 75 }) },
+  ]);
+  await expect(page.getByRole('alert')).toBeVisible();
+  await takeScreenshot(page, 'capture-video-too-long');
+});

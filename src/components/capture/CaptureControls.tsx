@@ -37,7 +37,7 @@ export function CaptureControls({
   const { isBusy } = actions;
 
   return (
-    <YStack gap="$2" paddingTop="$2.5" paddingBottom="$4">
+    <YStack gap="$3" paddingTop="$2.5" paddingBottom="$4">
       <ModeSwitch
         mode={camera.mode}
         disabled={isBusy || !camera.isAvailable}

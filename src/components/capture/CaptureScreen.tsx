@@ -50,6 +50,7 @@ export function CaptureScreen(): ReactElement {
 
   function changeMode(mode: MediaType): void {
     camera.setMode(mode);
+    actions.clearError();
     setIsMicrophonePromptOpen(
       mode === 'video' && camera.microphonePermission.status === 'undetermined',
     );

@@ -62,7 +62,7 @@ export function Viewfinder(props: ViewfinderProps): ReactElement {
   const isReadingMedia = isBusy && !camera.isRecording && actions.locationPrompt.answer === null;
 
   return (
-    <YStack flex={1} overflow="hidden" borderRadius="$card" backgroundColor="$card">
+    <YStack flex={1} overflow="hidden" borderRadius="$panel" backgroundColor="$card">
       <CameraPreview {...props} />
       {isReadingMedia && (
         <YStack position="absolute" inset={0} justifyContent="center" backgroundColor="$scrim">

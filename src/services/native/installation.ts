@@ -1,4 +1,4 @@
-import { getAndroidId, nativeApplicationVersion } from 'expo-application';
+import { getAndroidId } from 'expo-application';
 import { randomUUID } from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
@@ -18,5 +18,4 @@ async function getKeychainId(): Promise<string> {
 
 export const installation: Installation = {
   getId: async () => (Platform.OS === 'android' ? getAndroidId() : getKeychainId()),
-  appVersion: nativeApplicationVersion ?? '',
 };

@@ -24,7 +24,7 @@ export const capture = {
   location: {
     title: 'Put it on your map?',
     message:
-      'Daytile notes where you are only when you use the camera. Everyone in the expense’s ledger can see the place, and you can remove it.',
+      'Daytile notes where you are only when you use the camera. People who share the ledger see the place too. You can remove it from any expense.',
     allow: 'Allow location',
   },
   microphone: {
