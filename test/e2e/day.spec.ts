@@ -1,6 +1,8 @@
 import { addDaysToDate } from '@daytile/domain/dates';
 import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
+import { openCapture, saveEntry } from '../support/entry';
+import { saveExpenseWithFailedUpload } from '../support/failed-upload';
 import { expect, test } from '../support/fixtures';
 import { pinchOpen, swipeLeft } from '../support/gestures';
 import { switchLedger } from '../support/navigation';
@@ -17,20 +19,14 @@ async function openMenu(page: Page, categoryName: string): Promise<Locator> {
   return page.getByRole('dialog');
 }
 
-async function completeEntry(page: Page): Promise<void> {
-  await page.getByRole('radio', { name: 'Café' }).click();
-  await page.getByRole('button', { name: '5', exact: true }).click();
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
-}
-
 async function recordVideoExpense(page: Page): Promise<void> {
   await setPermission(page, 'geolocation', 'denied');
-  await page.getByRole('button', { name: 'Add expense' }).click();
+  await openCapture(page);
   await page.getByRole('radio', { name: 'Video' }).click();
   await page.getByRole('button', { name: 'Start recording' }).click();
   await expect(page.getByRole('timer')).not.toHaveText('0:00 / 0:15');
   await page.getByRole('button', { name: 'Stop recording' }).click();
-  await completeEntry(page);
+  await saveEntry(page, 'Café', '5');
 }
 
 async function isMostlyGreen(locator: Locator): Promise<boolean> {
@@ -126,7 +122,7 @@ test('Add to this day records an expense on that date', async ({ page, createUse
 
   await page.getByRole('button', { name: 'Add to this day' }).click();
   await page.getByRole('button', { name: 'No photo' }).click();
-  await completeEntry(page);
+  await saveEntry(page, 'Café', '5');
 
   await expect.poll(() => listExpenses(user)).toMatchObject([{ date }]);
 });
@@ -206,4 +202,23 @@ test('a video recorded on one device plays on another', async ({
   await expect
     .poll(() => otherPage.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime))
     .toBeGreaterThan(0);
+});
+
+test('Retry upload sends a photo whose automatic retries all failed', async ({
+  page,
+  createUser,
+  signIn,
+}) => {
+  const user = await createUser();
+  await page.clock.install();
+  await signIn(page, user);
+  await saveExpenseWithFailedUpload(page);
+  await openToday(page);
+  await expect(page.getByTestId('day-total')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Retry upload' }).click();
+
+  await expect
+    .poll(() => listExpenses(user))
+    .toMatchObject([{ media: { uploadState: 'uploaded' } }]);
 });

@@ -1,5 +1,6 @@
 import { addMonthsToMonth, getMonthOfDate } from '@daytile/domain/dates';
 import { formatDate } from '@/utils/format-date';
+import { openCapture, saveEntry } from '../support/entry';
 import { expect, test } from '../support/fixtures';
 import { createPhotoFile, pickFromGallery } from '../support/gallery';
 import { swipeLeft } from '../support/gestures';
@@ -67,12 +68,10 @@ test('after Save the calendar shows the month of the expense', async ({
 }) => {
   await signIn(page, await createUser());
   await page.getByRole('tab', { name: 'Analytics' }).click();
-  await page.getByRole('button', { name: 'Add expense' }).click();
+  await openCapture(page);
   await pickFromGallery(page, [await createPhotoFile({ dateTimeOriginal: '2025:12:31 23:04:21' })]);
-  await page.getByRole('radio', { name: 'Café' }).click();
-  await page.getByRole('button', { name: '5', exact: true }).click();
 
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await saveEntry(page, 'Café', '5');
 
   await expect(page.getByTestId('day-2025-12-31').locator('img')).toBeVisible();
 });
@@ -118,6 +117,25 @@ test('the calendar says when the phone is offline', async ({
   await context.setOffline(true);
 
   await expect(page.getByText('Offline', { exact: true })).toBeVisible();
+});
+
+test('Try again loads a month whose first download failed', async ({
+  page,
+  createUser,
+  signIn,
+}) => {
+  const user = await createUser();
+  const group = await createGroup(user);
+  await createExpense(user, { ledgerId: group.id });
+  await page.route(new RegExp(group.id), (route) => route.abort());
+  await signIn(page, user);
+  await switchLedger(page, group.name);
+  await expect(page.getByText('This month couldn’t be loaded.')).toBeVisible();
+  await page.unrouteAll();
+
+  await page.getByRole('button', { name: 'Try again' }).click();
+
+  await expect(page.getByTestId('month-total')).toHaveText('₩4,500');
 });
 
 test.describe('west of UTC', () => {

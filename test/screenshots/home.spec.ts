@@ -1,11 +1,12 @@
-import { addMonthsToMonth, getMonthOfDate } from '@daytile/domain/dates';
+import { getMonthOfDate } from '@daytile/domain/dates';
 import type { Page } from '@playwright/test';
+import { saveExpenseWithFailedUpload } from '../support/failed-upload';
 import { expect, test } from '../support/fixtures';
 import { swipeLeft } from '../support/gestures';
 import { SEED_USERS, switchLedger } from '../support/navigation';
 import { createExpenseAwaitingPhoto } from '../support/photo-expense';
 import { takeScreenshot } from '../support/screenshots';
-import { createExpense, getToday } from '../support/test-user';
+import { createExpense, createGroup, getToday } from '../support/test-user';
 
 async function pressButton(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole('button', { name, exact: true }).first().click();
@@ -76,7 +77,6 @@ test('pending and offline states', async ({ page, context, createUser, signIn, t
   for (const dayNumber of [1, 2, 3, 4]) {
     await createExpense(user, { date: `${month}-0${dayNumber}`, amount: `${dayNumber ** 3}100` });
   }
-  await createExpense(user, { date: `${addMonthsToMonth(month, -2)}-01` });
   await createExpense(user, {
     categoryName: 'Shopping',
     amount: '10.00',
@@ -106,6 +106,32 @@ test('pending and offline states', async ({ page, context, createUser, signIn, t
   await page.getByRole('button', { name: / · ₩4,500/ }).click();
   await pressButton(page, t('common:actions.delete'));
   await takeScreenshot(page, 'day-undo');
+});
+
+test('loading and failed download', async ({ page, context, createUser, signIn }) => {
+  const user = await createUser();
+  await signIn(page, user);
+  // Requests for the content of the group below get no response.
+  await page.route(/\/changes|\/expenses\?/, () => undefined);
+  const group = await createGroup(user);
+  await switchLedger(page, group.name);
+  await takeScreenshot(page, 'home-loading');
+
+  await context.setOffline(true);
+  await takeScreenshot(page, 'home-error');
+
+  await page.getByTestId(`day-${getToday()}`).click();
+  await takeScreenshot(page, 'day-error');
+});
+
+test('failed upload', async ({ page, createUser, signIn }) => {
+  await page.clock.install();
+  await signIn(page, await createUser());
+  await saveExpenseWithFailedUpload(page);
+  await takeScreenshot(page, 'home-upload-failed');
+
+  await page.getByTestId(`day-${getToday()}`).click();
+  await takeScreenshot(page, 'day-upload-failed');
 });
 
 test('expired access', async ({ page, signIn }) => {
