@@ -1,6 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import { TEST_TIME_ZONE } from './test-user';
 
 const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
 
@@ -19,7 +20,7 @@ export async function startTestServer(shouldSeed: boolean): Promise<TestServer> 
   const serverProcess = fork('test/e2e/main.ts', shouldSeed ? ['--seed'] : [], {
     cwd: SERVER_DIRECTORY,
     execArgv: ['--import', 'tsx'],
-    env: { ...process.env, NODE_OPTIONS: '' },
+    env: { ...process.env, NODE_OPTIONS: '', TZ: TEST_TIME_ZONE },
   });
   const exitPromise = once(serverProcess, 'exit');
   const [{ url, controlUrl }] = await Promise.race([
