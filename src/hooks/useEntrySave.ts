@@ -1,5 +1,5 @@
 import { noteSchema, placeLabelSchema } from '@daytile/domain/fields';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ExpenseFields } from '@/stores/account';
@@ -67,6 +67,14 @@ export function useEntrySave(
   const inputError = useInputError(model);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isSavedRef = useRef(false);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   const action = useAsyncAction(async () => {
     if (isSavedRef.current || (model.original === null && !requireAccess())) return;
@@ -76,7 +84,10 @@ export function useEntrySave(
       haptics.play('error');
       return;
     }
-    await onSave(await collectFields(model, model.category.id, amount));
+    const fields = await collectFields(model, model.category.id, amount);
+    // The user can discard or skip the entry while a video is still compressing.
+    if (!isMountedRef.current) return;
+    await onSave(fields);
     isSavedRef.current = true;
     haptics.play('success');
   });

@@ -85,6 +85,10 @@ describe('resolveEntryValues', () => {
     expect(resolveValues({ placeLabel: '' }, { suggestion }).placeLabel).toBe('');
   });
 
+  test('drops the suggested place label when the location is removed', () => {
+    expect(resolveValues({ isLocationRemoved: true }, { suggestion }).placeLabel).toBe('');
+  });
+
   test('maps a category of another ledger by its name', () => {
     const category = getCategory('Café', createCategoryRows('other-ledger'));
 

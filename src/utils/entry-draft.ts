@@ -128,12 +128,13 @@ export function resolveEntryValues(draft: EntryDraft, context: DraftContext): En
     categories.find(({ id }) => id === suggestion?.categoryId) ??
     null;
   const isPayerInLedger = ledger.members.some((member) => member.userId === draft.payerId);
+  const suggestedLabel = draft.isLocationRemoved ? null : suggestion?.placeLabel;
   return {
     category,
     payerId: isPayerInLedger ? draft.payerId : userId,
     isFixed: draft.isFixed ?? category?.defaultFixed ?? false,
     date: draft.date ?? getDefaultDate(draft),
-    placeLabel: draft.placeLabel ?? suggestion?.placeLabel ?? '',
+    placeLabel: draft.placeLabel ?? suggestedLabel ?? '',
   };
 }
 

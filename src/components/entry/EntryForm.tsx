@@ -69,27 +69,29 @@ export function EntryForm({
         }
         trailing={headerAction}
       />
-      <YStack
-        flex={1}
-        justifyContent="center"
-        paddingHorizontal="$page"
-        marginTop={isCompact ? -4 : 0}
-      >
-        <XStack flex={1} maxHeight={isCompact ? 156 : 176} gap="$3">
-          <MediaPreview model={model} caption={previewCaption} />
-          <EntrySummary model={model} />
-        </XStack>
+      <YStack flex={1} pointerEvents={isSaving ? 'none' : 'auto'}>
+        <YStack
+          flex={1}
+          justifyContent="center"
+          paddingHorizontal="$page"
+          marginTop={isCompact ? -4 : 0}
+        >
+          <XStack flex={1} maxHeight={isCompact ? 156 : 176} gap="$3">
+            <MediaPreview model={model} caption={previewCaption} />
+            <EntrySummary model={model} />
+          </XStack>
+        </YStack>
+        <EntryStatus model={model} error={error} />
+        <YStack paddingBottom={isCompact ? '$1' : '$2'}>
+          <CategoryGrid
+            categories={model.categories}
+            selectedId={model.category?.id ?? null}
+            rowCount={categoryRowCount}
+            onSelect={(category) => updateDraft({ category })}
+          />
+        </YStack>
+        <EntryPanel model={model} submitLabel={submitLabel} isSaving={isSaving} onSave={save} />
       </YStack>
-      <EntryStatus model={model} error={error} />
-      <YStack paddingBottom={isCompact ? '$1' : '$2'}>
-        <CategoryGrid
-          categories={model.categories}
-          selectedId={model.category?.id ?? null}
-          rowCount={categoryRowCount}
-          onSelect={(category) => updateDraft({ category })}
-        />
-      </YStack>
-      <EntryPanel model={model} submitLabel={submitLabel} isSaving={isSaving} onSave={save} />
     </YStack>
   );
 }
