@@ -131,7 +131,9 @@ test('answers with the unchanged ledgers when the server shuts down', async () =
 test('ends after 25 s without a change', async () => {
   const { user } = await createPersonalFixture(server);
   const versions = await fetchVersions(user);
-  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  // Fake timers would also fire the connection timeout of the pool.
+  const setTimeoutSpy = vi.spyOn(globalThis, 'setTimeout');
+  onTestFinished(() => setTimeoutSpy.mockRestore());
   const wait = waitForLedgerChange(
     server.dependencies,
     user.id,
@@ -139,8 +141,7 @@ test('ends after 25 s without a change', async () => {
     new AbortController().signal,
   );
 
-  vi.advanceTimersByTime(25_000);
-  vi.useRealTimers();
+  for (const [callback, delayMs] of setTimeoutSpy.mock.calls) if (delayMs === 25_000) callback();
 
   await expect(wait).resolves.toBeUndefined();
 });

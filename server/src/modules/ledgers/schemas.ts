@@ -50,7 +50,6 @@ export const waitInputSchema = z.object({
     ),
 });
 
-export type Member = z.output<typeof memberSchema>;
 export type Ledger = z.output<typeof ledgerSchema>;
 export type LedgerList = z.output<typeof ledgerListSchema>;
 export type GroupInput = z.output<typeof groupInputSchema>;
