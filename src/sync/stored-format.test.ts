@@ -1,6 +1,6 @@
 import { createMemoryStorage } from '../../test/fakes/memory-storage';
 import { TestDevice } from '../../test/fakes/test-device';
-import snapshot from '../../test/fixtures/device-storage-v1.json';
+import snapshot from '../../test/fixtures/format-v1/device-storage.json';
 import { listFailedCreations } from './mutations';
 import { findLedgerRate } from './rate-cache';
 
