@@ -1,0 +1,63 @@
+import { expect, test } from '../support/fixtures';
+import { openProfileRow, pressDialogButton } from '../support/profile';
+import { createExpense, readBody, type TestUser } from '../support/test-user';
+
+async function listCategories(user: TestUser) {
+  const query = { ledgerId: user.personalLedger.id };
+  return (await readBody(user.api.GET('/categories', { params: { query } }))).categories;
+}
+
+test('adds a category with its colour, icon and fixed flag', async ({
+  page,
+  createUser,
+  signIn,
+}) => {
+  const user = await createUser();
+  await signIn(page, user);
+  await openProfileRow(page, 'Categories');
+
+  await page.getByRole('button', { name: 'Add a category' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Pets');
+  await page.getByRole('switch', { name: 'Fixed cost' }).click();
+  await page.getByRole('radio', { name: 'Indigo' }).click();
+  await page.getByRole('radio', { name: 'Paw' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect
+    .poll(() => listCategories(user))
+    .toContainEqual(
+      expect.objectContaining({
+        name: 'Pets',
+        color: '#6366F1',
+        icon: 'paw-print',
+        defaultFixed: true,
+      }),
+    );
+});
+
+test('moves a category up', async ({ page, createUser, signIn }) => {
+  const user = await createUser();
+  await signIn(page, user);
+  await openProfileRow(page, 'Categories');
+
+  await page.getByRole('button', { name: 'Reorder' }).click();
+  await page.getByRole('button', { name: 'Move Café up' }).click();
+
+  await expect.poll(async () => (await listCategories(user))[0]?.name).toBe('Café');
+});
+
+test('moves the expenses of a deleted category to Other', async ({ page, createUser, signIn }) => {
+  const user = await createUser();
+  await createExpense(user);
+  await signIn(page, user);
+  await openProfileRow(page, 'Categories');
+
+  await page.getByRole('button', { name: 'Café', exact: true }).click();
+  await page.getByRole('button', { name: 'Delete category' }).click();
+  await pressDialogButton(page, 'Delete');
+  await expect(page.getByRole('button', { name: 'Add a category' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('tab', { name: 'Calendar' }).click();
+
+  await expect(page.getByRole('button', { name: /^Other, ₩4,500/ })).toBeVisible();
+});
