@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
   tile: {
     borderWidth: BORDER_WIDTH,
     borderRadius: RADII.thumbnail + BORDER_WIDTH,
-    boxShadow: SHADOWS.raised,
+    boxShadow: SHADOWS.marker,
   },
   badge: {
     position: 'absolute',

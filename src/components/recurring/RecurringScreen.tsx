@@ -1,3 +1,4 @@
+import { getMonthOfDate } from '@daytile/domain/dates';
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
@@ -5,6 +6,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Recurring } from '@/api/types';
+import { ExpenseLoadState } from '@/components/analytics/ExpenseLoadState';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { InlineMessage } from '@/components/ui/InlineMessage';
@@ -13,6 +15,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useAccess } from '@/hooks/useAccess';
 import { useActiveLedger } from '@/hooks/useActiveLedger';
+import { useMonthExpenses } from '@/hooks/useMonthExpenses';
 import { useRules } from '@/hooks/useRules';
 import { useToday } from '@/hooks/useToday';
 import { RULE_STATUSES, scheduleRules } from '@/utils/recurring-rules';
@@ -26,6 +29,8 @@ export function RecurringScreen(): ReactElement {
   const today = useToday();
   const ledger = useActiveLedger();
   const rules = useRules(ledger.id);
+  // A ledger's rules download together with its current month.
+  const download = useMonthExpenses(ledger.id, getMonthOfDate(today));
   const { hasAccess, requireAccess } = useAccess();
   const [ruleToDelete, setRuleToDelete] = useState<Recurring | null>(null);
   const scheduledRules = useMemo(() => scheduleRules(rules, today), [rules, today]);
@@ -59,16 +64,18 @@ export function RecurringScreen(): ReactElement {
           action={{ label: t('seePlans'), onPress: () => router.push('/plan') }}
         />
       )}
-      {isEmpty ? (
+      {isEmpty && download.status !== 'ready' && (
+        <ExpenseLoadState status={download.status} onRetry={download.retry} />
+      )}
+      {isEmpty && download.status === 'ready' && (
         <EmptyState
           illustration="recurring"
           title={t('empty.title')}
           message={t('empty.message')}
           action={addAction}
         />
-      ) : (
-        <MonthlyTotalCard ledger={ledger} activeRules={activeRules} />
       )}
+      {!isEmpty && <MonthlyTotalCard ledger={ledger} activeRules={activeRules} />}
       {sections.map(({ status, entries }) => (
         <ListSection key={status} title={t(`sections.${status}`)}>
           {entries.map((entry) => (
