@@ -14,7 +14,7 @@ const LONG_REQUEST_PATH = /\/(wait|changes|batch|imports)\b/;
 export type ApiClient = Client<paths>;
 
 /** Sends a request with the given extra headers; it can be called again after a token refresh. */
-export type SendRequest = (headers: Record<string, string>) => Promise<Response>;
+type SendRequest = (headers: Record<string, string>) => Promise<Response>;
 
 export type Authorize = (send: SendRequest) => Promise<Response>;
 

@@ -64,7 +64,7 @@ export interface RuleActions {
 }
 
 /** Works offline. */
-export interface BudgetActions {
+interface BudgetActions {
   setBudget(budget: Budget): Promise<void>;
 }
 
@@ -100,7 +100,7 @@ export interface UploadActions {
   retry(media: Media): Promise<void>;
 }
 
-export interface SyncActions {
+interface SyncActions {
   /** Pushes, then pulls; rejects when the server is unreachable. Call it after an import. */
   syncNow(): Promise<void>;
 }

@@ -7,7 +7,7 @@ import type { Notify } from '@/sync/notices';
 const PREFERENCES_KEY = 'v1/preferences';
 const MAX_RECENT_CURRENCY_COUNT = 4;
 
-export interface Preferences {
+interface Preferences {
   language: 'system' | 'en' | 'ko';
   theme: 'system' | 'light' | 'dark';
   isDailyReminderEnabled: boolean;

@@ -4,9 +4,9 @@ import type { AuthProvider, Profile } from '@/api/types';
 import type { Language } from '@/i18n/language';
 
 /** `signed-in` guarantees a profile that has finished onboarding and a personal ledger. */
-export type SessionStatus = 'restoring' | 'signed-out' | 'onboarding' | 'signed-in';
+type SessionStatus = 'restoring' | 'signed-out' | 'onboarding' | 'signed-in';
 
-export interface OnboardingFields {
+interface OnboardingFields {
   displayName: string;
   defaultCurrency: CurrencyCode;
   referralCode?: string;

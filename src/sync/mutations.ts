@@ -29,7 +29,7 @@ export type ExpenseMutation =
   | ({ type: 'expense.update'; changes: ExpenseChanges } & ExpenseSnapshot)
   | { type: 'expense.delete'; row: Expense };
 
-export type CategoryMutation =
+type CategoryMutation =
   | { type: 'category.create'; row: Category }
   | { type: 'category.update'; row: Category; changes: Partial<CategoryFields> }
   | { type: 'category.delete'; row: Category }

@@ -12,7 +12,7 @@ import { createRowRoutes } from './row-routes';
 /** `lost-response` applies the request and then closes the connection; `proxy-page` is HTML. */
 export type Failure = Refusal | 'lost-request' | 'lost-response' | 'proxy-page';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   /** Method and path, such as `POST /expenses/batch`. */
   route: string;
   query: Record<string, unknown>;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-export const DEVICE_COUNT = 3;
+const DEVICE_COUNT = 3;
 
 const NETWORK_FAULTS = [
   'lost-request',
