@@ -30,6 +30,7 @@ const variablesSchema = z.object({
   MAIL_FROM: z.string().optional(),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   ADDRESS_RATE_LIMIT_FACTOR: z.coerce.number().int().min(1).max(1_000_000).default(1),
+  USER_REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(6000),
   STAMP_OFFER_ENDS_AT: z.iso.datetime({ offset: true }).default('2026-07-31T23:59:59+09:00'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   KAKAO_CLIENT_ID: z.string().optional(),
@@ -66,6 +67,7 @@ export interface Config {
   mailFrom: string;
   trustedProxyCount: number;
   addressRateLimitFactor: number;
+  userRequestsPerMinute: number;
   stampOfferEndsAt: Date;
   logLevel: Variables['LOG_LEVEL'];
   providerCredentials: ProviderCredentials;
@@ -134,6 +136,7 @@ export function loadConfig(environment: Environment): Config {
     mailFrom: variables.MAIL_FROM ?? `Daytile <no-reply@${new URL(variables.PUBLIC_URL).hostname}>`,
     trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
     addressRateLimitFactor: variables.ADDRESS_RATE_LIMIT_FACTOR,
+    userRequestsPerMinute: variables.USER_REQUESTS_PER_MINUTE,
     stampOfferEndsAt: new Date(variables.STAMP_OFFER_ENDS_AT),
     logLevel: variables.LOG_LEVEL,
     providerCredentials: readProviderCredentials(variables),

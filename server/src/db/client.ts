@@ -7,8 +7,17 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 export type Executor = Database | Transaction;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** Frees the ledger locks of an instance whose host vanished without closing its connections. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 120_000;
 
 const databasesByTransaction = new WeakMap<Executor, Database>();
+
+/** Uses a statement, because poolers refuse the equivalent startup parameter. */
+async function configureConnection(client: pg.ClientBase): Promise<void> {
+  // The pool's `connect` event comes later; a connection lost before it rejects the query.
+  client.on('error', () => undefined);
+  await client.query(`SET idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS}`);
+}
 
 export function createPool(databaseUrl: string, poolSize: number, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
@@ -16,6 +25,8 @@ export function createPool(databaseUrl: string, poolSize: number, logger: Logger
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg-pool awaits the result
+    onConnect: configureConnection,
   });
   // An `error` event without a listener ends the process, on the pool and on a checked-out client.
   pool.on('error', (error) => logger.debug({ err: error }, 'idle database connection removed'));

@@ -15,7 +15,10 @@ export function listErrorCodesByStatus(route: Route): ErrorCodesByStatus {
   const hasInput = hasBody ?? route.params ?? route.query ?? route.headers;
   const codesByStatus: ErrorCodesByStatus = { 500: ['internal_error'], 503: ['unavailable'] };
   if (hasInput) codesByStatus[400] = ['invalid_request'];
-  if (!route.isPublic) codesByStatus[401] = ['unauthenticated'];
+  if (!route.isPublic) {
+    codesByStatus[401] = ['unauthenticated'];
+    codesByStatus[429] = ['rate_limited'];
+  }
   if (hasBody) codesByStatus[413] = ['payload_too_large'];
   for (const [status, codes] of Object.entries(route.errors ?? {}))
     codesByStatus[+status] = [...new Set([...(codesByStatus[+status] ?? []), ...codes])];

@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
+import { secondsInMinute } from 'date-fns/constants';
 import ipaddr from 'ipaddr.js';
 import type pg from 'pg';
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { ApiError } from './api-error';
 
 export interface RateLimit {
@@ -23,6 +24,9 @@ export interface RateLimiter {
   resetKey(limit: RateLimit, key: string | undefined): Promise<void>;
 }
 
+/** Counts a request; throws 429 when the user has none left. */
+export type UserRequestLimiter = (userId: string) => Promise<void>;
+
 /** One IPv6 subscriber controls a whole /64 network. */
 function getNetworkKey(address: string): string {
   if (!ipaddr.isValid(address)) return address;
@@ -35,6 +39,26 @@ function getStorageKey({ isPerAddress }: RateLimit, key = ''): string {
   return createHash('sha256')
     .update(isPerAddress ? getNetworkKey(key) : key)
     .digest('base64url');
+}
+
+function throwRateLimitError(
+  rejection: unknown,
+  { name, errorCode = 'rate_limited' }: Pick<RateLimit, 'name' | 'errorCode'>,
+): never {
+  if (!(rejection instanceof RateLimiterRes)) throw rejection;
+  const retryAfterSec = Math.max(Math.ceil(rejection.msBeforeNext / 1000), 1);
+  const message = `rate limit ${name} exceeded; retry in ${retryAfterSec} s`;
+  throw new ApiError(429, errorCode, message, retryAfterSec);
+}
+
+/** Counts in the memory of one instance, so that a request needs no further query. */
+export function createUserRequestLimiter(requestsPerMinute: number): UserRequestLimiter {
+  const store = new RateLimiterMemory({ points: requestsPerMinute, duration: secondsInMinute });
+  return async (userId) => {
+    await store
+      .consume(userId)
+      .catch((rejection: unknown) => throwRateLimitError(rejection, { name: 'user-request' }));
+  };
 }
 
 export function createRateLimiter(pool: pg.Pool, addressFactor: number): RateLimiter {
@@ -53,14 +77,10 @@ export function createRateLimiter(pool: pg.Pool, addressFactor: number): RateLim
 
   return {
     async consumeAttempt(limit, key) {
-      try {
-        return (await createStore(limit).consume(getStorageKey(limit, key))).remainingPoints;
-      } catch (rejection) {
-        if (!(rejection instanceof RateLimiterRes)) throw rejection;
-        const retryAfterSec = Math.max(Math.ceil(rejection.msBeforeNext / 1000), 1);
-        const message = `rate limit ${limit.name} exceeded; retry in ${retryAfterSec} s`;
-        throw new ApiError(429, limit.errorCode ?? 'rate_limited', message, retryAfterSec);
-      }
+      const { remainingPoints } = await createStore(limit)
+        .consume(getStorageKey(limit, key))
+        .catch((rejection: unknown) => throwRateLimitError(rejection, limit));
+      return remainingPoints;
     },
     async refundAttempt(limit, key) {
       await createStore(limit).reward(getStorageKey(limit, key));

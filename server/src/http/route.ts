@@ -56,7 +56,7 @@ export interface Route<
   response?: Result;
   /** Media types of a response that the handler writes itself; empty for a redirect. */
   rawResponseTypes?: readonly string[];
-  /** Validation, authentication and server errors are added to every route that can have them. */
+  /** Validation, authentication, request-rate and server errors are added where they can occur. */
   errors?: ErrorCodesByStatus;
   handle(
     context: RouteContext<Params, Query, Headers, Body, IsPublic>,

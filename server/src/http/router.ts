@@ -2,6 +2,7 @@ import express, { Router, type RequestHandler, type Response } from 'express';
 import type { Dependencies } from '../dependencies';
 import { createAuthenticator, type Authenticator } from '../modules/auth/authenticator';
 import { parseInput, runMiddleware } from './input';
+import { createUserRequestLimiter, type UserRequestLimiter } from './rate-limiter';
 import { getSuccessStatus, type Route } from './route';
 
 const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
@@ -26,10 +27,12 @@ function createHandler(
   route: Route,
   dependencies: Dependencies,
   authenticate: Authenticator,
+  countUserRequest: UserRequestLimiter,
 ): RequestHandler {
   const parseBody = createBodyParser(route);
   return async (request, response) => {
     const user = route.isPublic ? undefined : await authenticate(request.headers.authorization);
+    if (user) await countUserRequest(user.id);
     if (route.body) await runMiddleware(parseBody, request, response);
     const result = await route.handle({
       params: route.params && parseInput(route.params, request.params, 'params'),
@@ -52,9 +55,10 @@ function createHandler(
 export function createRouter(routes: readonly Route[], dependencies: Dependencies): Router {
   const router = Router();
   const authenticate = createAuthenticator(dependencies);
+  const countUserRequest = createUserRequestLimiter(dependencies.config.userRequestsPerMinute);
   for (const route of routes) {
     const expressPath = route.path.replace(/\{(\w+)\}/g, ':$1');
-    const handler = createHandler(route, dependencies, authenticate);
+    const handler = createHandler(route, dependencies, authenticate, countUserRequest);
     router[route.method](expressPath, dependencies.handlerTracker.trackHandler(handler));
   }
   return router;

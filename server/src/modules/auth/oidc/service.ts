@@ -1,7 +1,6 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, isNull } from 'drizzle-orm';
 import type { z } from 'zod';
-import { getFirstRow } from '../../../db/client';
 import { signInAttempts } from '../../../db/schema/auth';
 import { users, type OidcProviderName, type User } from '../../../db/schema/users';
 import type { Dependencies } from '../../../dependencies';
@@ -97,10 +96,11 @@ export async function finishProviderSignIn(
   const { user } = await findOrCreateUser(db, { authProvider: name, subject, email }, now);
   const encryptedProviderToken =
     name === 'apple' && refreshToken ? await encryptProviderToken(keys, refreshToken) : undefined;
-  const rows = await db
+  const [updatedUser] = await db
     .update(users)
     .set({ email: email ?? user.email, encryptedProviderToken })
-    .where(eq(users.id, user.id))
+    .where(and(eq(users.id, user.id), isNull(users.deletedAt)))
     .returning();
-  return getFirstRow(rows);
+  if (!updatedUser) throw createRefusal(`user ${user.id} was deleted during the sign-in`);
+  return updatedUser;
 }
