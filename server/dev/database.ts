@@ -21,7 +21,7 @@ function replaceDatabaseName(databaseUrl: string, name: string): string {
   return url.href;
 }
 
-async function runStatement(databaseUrl: string, statement: string): Promise<void> {
+export async function runStatement(databaseUrl: string, statement: string): Promise<void> {
   const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
   try {
     await client.connect();

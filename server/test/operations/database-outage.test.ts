@@ -44,6 +44,12 @@ test('a connection that is lost before BEGIN returns its slot to the pool', asyn
   expect(pool.totalCount).toBe(0);
 });
 
+test('PostgreSQL ends a transaction that an unreachable instance leaves open', async () => {
+  const { rows } = await server.dependencies.pool.query('SHOW idle_in_transaction_session_timeout');
+
+  expect(rows).toEqual([{ idle_in_transaction_session_timeout: '2min' }]);
+});
+
 test('the job runner continues after an outage', async () => {
   const { email } = await signUp(server);
   const controller = new AbortController();

@@ -4,8 +4,11 @@ import { createTemporaryDatabase } from '../../dev/database';
 import type { Environment } from '../../src/config';
 import { runDueJobs } from '../../src/jobs/runner';
 import { AUTH_ADDRESS_LIMIT } from '../../src/modules/auth/rate-limits';
+import { createApiClient } from '../support/api-client';
+import { describeResponse, postJoin } from '../support/ledger-fixtures';
 import { createUniqueEmail, refreshTokens, signIn, signUp } from '../support/sessions';
 import { setUpTestServer, startTestServer, type TestServer } from '../support/test-server';
+import { createTestUser } from '../support/test-user';
 
 const first = await setUpTestServer();
 
@@ -45,7 +48,7 @@ test('instances share sessions', async () => {
   expect(response.status).toBe(200);
 });
 
-test('instances share lockouts', async () => {
+test('instances share sign-in lockouts', async () => {
   const second = await startInstance();
   const email = createUniqueEmail();
   for (let index = 0; index < 10; index++) await signIn(index % 2 ? first : second, email);
@@ -53,6 +56,16 @@ test('instances share lockouts', async () => {
   const response = await signIn(second, email);
 
   expect(response.status).toBe(429);
+});
+
+test('instances share join lockouts', async () => {
+  const user = await createTestUser(first);
+  const userOnSecond = createApiClient((await startInstance()).url, user.accessToken);
+  for (const client of [user, userOnSecond, user, userOnSecond]) await postJoin(client, '000000');
+
+  const response = await postJoin(user, '000000');
+
+  expect(describeResponse(response)).toBe('429 join_locked');
 });
 
 test('a job runs on one instance only', async () => {

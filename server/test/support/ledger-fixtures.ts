@@ -196,8 +196,8 @@ export async function createRule(
 }
 
 export function createSettlementInput(
-  from: TestUser,
-  to: TestUser,
+  from: { id: string },
+  to: { id: string },
 ): { id: string } & Record<string, string> {
   return {
     id: randomUUID(),

@@ -2,9 +2,11 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import type { Environment } from '../../src/config';
+import { createApiClient, type ApiClient } from './api-client';
 
 export interface ProductionServer {
   url: string;
+  anonymous: ApiClient;
   /** Resolves to the exit code, or to null when the signal ended the process. */
   stop: (signal?: NodeJS.Signals) => Promise<number | null>;
 }
@@ -27,8 +29,10 @@ export async function startProductionServer(
     child.once('exit', (code) => reject(new Error(`server exited with code ${code}`)));
   });
 
+  const url = `http://127.0.0.1:${port}`;
   return {
-    url: `http://127.0.0.1:${port}`,
+    url,
+    anonymous: createApiClient(url),
     async stop(signal = 'SIGTERM') {
       child.kill(signal);
       await exited;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Test } from 'supertest';
 import type { Session } from '../../src/modules/auth/schemas';
+import type { Onboarding } from '../../src/modules/profile/schemas';
 import { createApiClient, type ApiClient } from './api-client';
 import type { TestServer } from './test-server';
 
@@ -26,6 +27,17 @@ export async function signUp(
     .expect(200);
   const session = response.body as Session;
   return { email, ...session, ...createApiClient(server.url, session.accessToken) };
+}
+
+export async function signUpAndOnboard(
+  server: ReachableServer,
+  fields: Partial<Onboarding> & { email?: string } = {},
+): Promise<EmailAccount> {
+  const { email, ...onboarding } = fields;
+  const account = await signUp(server, email);
+  const defaults = { displayName: 'Mina', defaultCurrency: 'KRW', timeZone: 'Asia/Seoul' };
+  await account.post('/profile/onboarding', { ...defaults, ...onboarding }).expect(200);
+  return account;
 }
 
 export function signIn(server: ReachableServer, email: string, password = TEST_PASSWORD): Test {
