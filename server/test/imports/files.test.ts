@@ -75,6 +75,12 @@ describe('CSV', () => {
     expect(rows).toMatchObject([{ rowNumber: 5 }]);
   });
 
+  test('does not count blank lines against the row limit', async () => {
+    const file = createCsv(TEXT, '\n'.repeat(2 * MAX_IMPORT_ROW_COUNT));
+
+    expect(await parseResults(file)).toHaveLength(2);
+  });
+
   test('removes NUL characters from text', async () => {
     const file = createCsv(...LINES, '2025-07-23,식비,100,a\0b');
 

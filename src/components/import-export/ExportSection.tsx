@@ -1,4 +1,6 @@
 import type { DateRange } from '@daytile/domain/dates';
+import ArrowRightFromLine from 'lucide-react-native/icons/arrow-right-from-line';
+import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Images from 'lucide-react-native/icons/images';
@@ -33,6 +35,8 @@ export interface ExportSectionProps {
 }
 
 const RANGE_ENDS = ['from', 'to'] as const;
+
+const RANGE_END_ICONS = { from: ArrowRightFromLine, to: ArrowRightToLine };
 
 const FORMAT_OPTIONS = [
   { value: 'csv', icon: FileSpreadsheet, color: ICON_COLORS.green },
@@ -74,6 +78,7 @@ export function ExportSection({ ledgerId }: ExportSectionProps): ReactElement {
           RANGE_ENDS.map((end) => (
             <ListRow
               key={end}
+              leading={<IconCircle icon={RANGE_END_ICONS[end]} color={ICON_COLORS.gray} />}
               title={t(`export.${end}`)}
               value={formatDate(customRange[end], 'fullShort')}
               onPress={() => setOpenPicker(end)}

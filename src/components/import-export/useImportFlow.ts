@@ -55,6 +55,14 @@ export function useImportFlow(ledgerId: string): ImportFlow {
     return (await response.json()) as Result;
   }
 
+  const confirmation = useAsyncAction(async () => {
+    if (!draft) return;
+    const fields = { id: draft.id, fileName: draft.file.name };
+    updateDraft(draft.id, { result: await postFile<ImportRecord>('/imports', draft, fields) });
+    // The import is stored; a failed pull shows in the sync status and is retried.
+    sync.syncNow().catch(() => undefined);
+  });
+
   const reading = useAsyncAction(async (source: 'picker' | ImportOptions) => {
     const file = source === 'picker' ? await documentPicker.pickDocument() : draft?.file;
     if (!file) return;
@@ -69,14 +77,6 @@ export function useImportFlow(ledgerId: string): ImportFlow {
     updateDraft(nextDraft.id, {
       preview: await postFile<ImportPreview>('/imports/preview', nextDraft, fields),
     });
-  });
-
-  const confirmation = useAsyncAction(async () => {
-    if (!draft) return;
-    const fields = { id: draft.id, fileName: draft.file.name };
-    updateDraft(draft.id, { result: await postFile<ImportRecord>('/imports', draft, fields) });
-    // The import is stored; a failed pull shows in the sync status and is retried.
-    sync.syncNow().catch(() => undefined);
   });
 
   return {

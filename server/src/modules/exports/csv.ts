@@ -14,21 +14,22 @@ interface Column {
 const BYTE_ORDER_MARK = '\uFEFF';
 
 const COLUMNS: Column[] = [
-  { header: 'Date', getValue: ({ expense }) => expense.date },
+  { header: 'Date', getValue: (row) => row.date },
   {
     header: 'Category',
-    getValue: ({ category }, query) => getCategoryName(category, query.language),
+    getValue: (row, { language }) =>
+      getCategoryName({ name: row.categoryName, defaultKey: row.categoryKey }, language),
   },
-  { header: 'Amount', getValue: ({ expense }) => expense.amount },
-  { header: 'Currency', getValue: ({ expense }) => expense.currency },
-  { header: 'Note', getValue: ({ expense }) => expense.note },
-  { header: 'Converted amount', getValue: ({ expense }) => expense.amountInLedgerCurrency },
+  { header: 'Amount', getValue: (row) => row.amount },
+  { header: 'Currency', getValue: (row) => row.currency },
+  { header: 'Note', getValue: (row) => row.note },
+  { header: 'Converted amount', getValue: (row) => row.amountInLedgerCurrency },
   { header: 'Converted currency', getValue: (row) => row.ledgerCurrency },
-  { header: 'Rate', getValue: ({ expense }) => expense.fxRate },
-  { header: 'Fixed', getValue: ({ expense }) => (expense.isFixed ? 'yes' : 'no') },
-  { header: 'Place', getValue: ({ expense }) => expense.placeLabel },
-  { header: 'Latitude', getValue: ({ expense }) => expense.lat },
-  { header: 'Longitude', getValue: ({ expense }) => expense.lng },
+  { header: 'Rate', getValue: (row) => row.fxRate },
+  { header: 'Fixed', getValue: (row) => (row.isFixed ? 'yes' : 'no') },
+  { header: 'Place', getValue: (row) => row.placeLabel },
+  { header: 'Latitude', getValue: (row) => row.lat },
+  { header: 'Longitude', getValue: (row) => row.lng },
   { header: 'Paid by', getValue: (row) => row.payerName },
   { header: 'Added by', getValue: (row) => row.authorName },
   {
@@ -38,9 +39,9 @@ const COLUMNS: Column[] = [
 ];
 
 /** The date prefix sorts the files; null while the expense has no uploaded media. */
-export function getArchivePath({ expense, media }: ExportRow): string | null {
-  if (!media?.uploadedAt) return null;
-  return `media/${expense.date}_${getMediaKeys(media.id, media.type).key}`;
+export function getArchivePath({ date, media }: ExportRow): string | null {
+  if (!media) return null;
+  return `media/${date}_${getMediaKeys(media.id, media.type).key}`;
 }
 
 function formatRecords(records: unknown[][]): string {

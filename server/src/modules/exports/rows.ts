@@ -1,72 +1,69 @@
-import type { CurrencyCode } from '@daytile/domain/currencies';
-import { and, between, eq, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import type { DefaultCategoryKey } from '@daytile/domain/categories';
+import type { MediaType } from '@daytile/domain/media-keys';
+import { sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/client';
-import { categories } from '../../db/schema/categories';
-import { expenses } from '../../db/schema/expenses';
-import { ledgers } from '../../db/schema/ledgers';
-import { media, type MediaRow } from '../../db/schema/media';
-import { users } from '../../db/schema/users';
+import type { Expense } from '../expenses/schemas';
 import type { ExportQuery } from './schemas';
 
 const PAGE_ROW_COUNT = 2000;
 
-const payers = alias(users, 'payers');
-
-export interface ExportRow {
-  expense: typeof expenses.$inferSelect;
-  category: Pick<typeof categories.$inferSelect, 'name' | 'defaultKey'>;
-  media: Pick<MediaRow, 'id' | 'type' | 'uploaderId' | 'uploadedAt'> | null;
-  ledgerCurrency: CurrencyCode;
+export type ExportRow = Pick<
+  Expense,
+  | 'date'
+  | 'amount'
+  | 'currency'
+  | 'note'
+  | 'fxRate'
+  | 'amountInLedgerCurrency'
+  | 'isFixed'
+  | 'placeLabel'
+  | 'lat'
+  | 'lng'
+> & {
+  categoryName: string;
+  categoryKey: DefaultCategoryKey | null;
+  ledgerCurrency: string;
   authorName: string | null;
   payerName: string | null;
-}
+  /** Null until the upload is complete. */
+  media: { id: string; type: MediaType; uploaderId: string } | null;
+};
 
-function selectPage(
-  transaction: Transaction,
-  { ledgerId, from, to }: ExportQuery,
-  previous: ExportRow['expense'] | undefined,
-): Promise<ExportRow[]> {
-  return transaction
-    .select({
-      expense: expenses,
-      category: { name: categories.name, defaultKey: categories.defaultKey },
-      media: {
-        id: media.id,
-        type: media.type,
-        uploaderId: media.uploaderId,
-        uploadedAt: media.uploadedAt,
-      },
-      ledgerCurrency: ledgers.currency,
-      authorName: users.displayName,
-      payerName: payers.displayName,
-    })
-    .from(expenses)
-    .innerJoin(ledgers, eq(ledgers.id, expenses.ledgerId))
-    .innerJoin(categories, eq(categories.id, expenses.categoryId))
-    .leftJoin(media, eq(media.id, expenses.mediaId))
-    .leftJoin(users, eq(users.id, expenses.authorId))
-    .leftJoin(payers, eq(payers.id, expenses.payerId))
-    .where(
-      and(
-        eq(expenses.ledgerId, ledgerId),
-        between(expenses.date, previous?.date ?? from, to),
-        previous &&
-          sql`(${expenses.date}, ${expenses.createdAt}, ${expenses.id}) > (${previous.date}, ${previous.createdAt}, ${previous.id})`,
-      ),
-    )
-    .orderBy(expenses.date, expenses.createdAt, expenses.id)
-    .limit(PAGE_ROW_COUNT);
-}
-
-/** Oldest first, a page at a time, so memory does not grow with the ledger. */
+/** Oldest first. A cursor sorts once, and memory does not grow with the ledger. */
 export async function* iterateExportPages(
-  transaction: Transaction,
-  query: ExportQuery,
+  tx: Transaction,
+  { ledgerId, from, to }: ExportQuery,
 ): AsyncGenerator<ExportRow[]> {
-  let page: ExportRow[] = [];
-  do {
-    page = await selectPage(transaction, query, page.at(-1)?.expense);
-    yield page;
-  } while (page.length === PAGE_ROW_COUNT);
+  await tx.execute(sql`
+    declare export_rows no scroll cursor for
+    select
+      expenses.date, amount, expenses.currency, note, lat, lng,
+      fx_rate as "fxRate",
+      amount_in_ledger_currency as "amountInLedgerCurrency",
+      is_fixed as "isFixed",
+      place_label as "placeLabel",
+      categories.name as "categoryName",
+      categories.default_key as "categoryKey",
+      ledgers.currency as "ledgerCurrency",
+      authors.display_name as "authorName",
+      payers.display_name as "payerName",
+      case when media.uploaded_at is not null then
+        json_build_object('id', media.id, 'type', media.type, 'uploaderId', media.uploader_id)
+      end as media
+    from expenses
+    join ledgers on ledgers.id = expenses.ledger_id
+    join categories on categories.id = expenses.category_id
+    left join media on media.id = expenses.media_id
+    left join users authors on authors.id = expenses.author_id
+    left join users payers on payers.id = expenses.payer_id
+    where expenses.ledger_id = ${ledgerId} and expenses.date between ${from} and ${to}
+    order by expenses.date, expenses.created_at, expenses.id
+  `);
+  for (;;) {
+    const { rows } = await tx.execute<ExportRow>(
+      sql.raw(`fetch ${PAGE_ROW_COUNT} from export_rows`),
+    );
+    if (rows.length === 0) return;
+    yield rows;
+  }
 }

@@ -22,20 +22,17 @@ async function writeCsvFile(
 ): Promise<ArchiveFiles> {
   const files: ArchiveFiles = new Map([[CSV_FILE_NAME, csvPath]]);
   await writeFile(csvPath, formatCsvHeader());
-  await db.transaction(
-    async (transaction) => {
-      for await (const rows of iterateExportPages(transaction, query)) {
-        await appendFile(csvPath, formatCsvRows(rows, query));
-        for (const row of rows) {
-          const archivePath = getArchivePath(row);
-          if (!row.media || archivePath === null) continue;
-          const { key } = getMediaKeys(row.media.id, row.media.type);
-          files.set(archivePath, getMediaPath(config.mediaDirectory, row.media.uploaderId, key));
-        }
+  await db.transaction(async (transaction) => {
+    for await (const rows of iterateExportPages(transaction, query)) {
+      await appendFile(csvPath, formatCsvRows(rows, query));
+      for (const row of rows) {
+        const archivePath = getArchivePath(row);
+        if (!row.media || archivePath === null) continue;
+        const { key } = getMediaKeys(row.media.id, row.media.type);
+        files.set(archivePath, getMediaPath(config.mediaDirectory, row.media.uploaderId, key));
       }
-    },
-    { isolationLevel: 'repeatable read', accessMode: 'read only' },
-  );
+    }
+  });
   return files;
 }
 

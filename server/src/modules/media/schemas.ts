@@ -47,7 +47,15 @@ export type MediaInput = z.output<typeof mediaInputSchema>;
 export type MediaKeys = z.output<typeof mediaKeysSchema>;
 export type Media = z.output<typeof mediaSchema>;
 
-export function serializeMedia(row: MediaRow): Media {
+type SerializableMedia = Pick<
+  MediaRow,
+  'id' | 'type' | 'width' | 'height' | 'durationSec' | 'fingerprint'
+> & {
+  /** A string in a row that was read without Drizzle's mapping. */
+  uploadedAt: Date | string | null;
+};
+
+export function serializeMedia(row: SerializableMedia): Media {
   const { id, type, width, height, durationSec, fingerprint, uploadedAt } = row;
   return {
     ...getMediaKeys(id, type),

@@ -9,7 +9,7 @@ export const importExport = {
     expired: 'Importing needs a plan. Exporting is always open.',
     reading: 'Reading your file…',
     readingHint: 'Nothing is added until you confirm.',
-    failed: 'This file can’t be imported',
+    failed: 'Couldn’t read your file',
     confirm_one: 'Import {{count, number}} expense',
     confirm_other: 'Import {{count, number}} expenses',
     importing: 'Importing…',

@@ -12,7 +12,7 @@ export const importExport: Translation<typeof english> = {
     expired: '가져오기는 이용권이 필요해요. 내보내기는 언제든 할 수 있어요.',
     reading: '파일을 읽고 있어요…',
     readingHint: '확인하기 전에는 아무것도 추가되지 않아요.',
-    failed: '이 파일은 가져올 수 없어요',
+    failed: '파일을 읽지 못했어요',
     confirm_one: '지출 {{count, number}}건 가져오기',
     confirm_other: '지출 {{count, number}}건 가져오기',
     importing: '가져오는 중…',

@@ -1,7 +1,7 @@
-import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { setImmediate } from 'node:timers/promises';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from '@daytile/domain/limits';
-import { CsvError, type Options, parse } from 'csv-parse';
+import { CsvError, type Info, type Options, parse } from 'csv-parse';
 import { parse as parseSync } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
@@ -18,11 +18,13 @@ import {
 const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'cp949', 'cp1252'];
 const DELIMITERS = [',', ';', '\t', '|'];
 const CHUNK_BYTES = 64 * 1024;
+const EXCEL_ROW_COUNT = 1_048_576;
 
 const PARSER_OPTIONS: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
   relax_quotes: true,
+  skip_empty_lines: true,
   ltrim: true,
 };
 
@@ -31,29 +33,36 @@ function decodeText(bytes: Buffer): string {
     chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: MAX_IMPORT_BYTES }).encoding ??
     'unknown';
   if (!iconv.encodingExists(encoding)) {
-    throw new ApiError(415, 'import_encoding', `text encoding ${encoding} is not supported`);
+    throw new ApiError(415, 'import_encoding', `encoding is none of ${ENCODINGS.join(', ')}`);
   }
   return iconv.decode(bytes, encoding);
 }
 
-/** The cells in the leading rows that share one width; a decimal comma gives uneven widths. */
-function scoreDelimiter(text: string, delimiter: string): number {
-  const records = parseSync(text.slice(0, CHUNK_BYTES), {
+interface Dialect {
+  delimiter: string;
+  width: number;
+  score: number;
+}
+
+/** One candidate per leading row. Many rows of one width score high; decimal commas are uneven. */
+function listDialects(text: string, delimiter: string): Dialect[] {
+  const widths = parseSync(text.slice(0, CHUNK_BYTES), {
     ...PARSER_OPTIONS,
     delimiter,
     to: HEADER_SEARCH_ROW_COUNT,
-    skip_empty_lines: true,
     skip_records_with_error: true,
+  }).map((record) => record.length);
+  return widths.map((width) => {
+    const rowCount = widths.filter((otherWidth) => otherWidth === width).length;
+    return { delimiter, width, score: (width - 1) * rowCount ** 2 };
   });
-  const widths = records.map((record) => record.length);
-  const scores = widths.map((width) => (width - 1) * widths.filter((w) => w === width).length ** 2);
-  return Math.max(0, ...scores);
 }
 
 /** csv-parse's `delimiter_auto` throws on non-ASCII text. */
-function chooseDelimiter(text: string): string {
-  return DELIMITERS.reduce((best, delimiter) =>
-    scoreDelimiter(text, delimiter) > scoreDelimiter(text, best) ? delimiter : best,
+function chooseDialect(text: string): Dialect {
+  return DELIMITERS.flatMap((delimiter) => listDialects(text, delimiter)).reduce(
+    (best, dialect) => (dialect.score > best.score ? dialect : best),
+    { delimiter: ',', width: 2, score: 0 },
   );
 }
 
@@ -65,22 +74,35 @@ async function* iterateChunks(bytes: Buffer): AsyncGenerator<Buffer> {
   }
 }
 
+/** Rows of empty cells add no expense, but they take time too. */
+function isPastRowLimit(rowCount: number, { records, invalid_field_length }: Info): boolean {
+  return (
+    Math.max(rowCount, invalid_field_length) > MAX_IMPORT_ROW_COUNT + HEADER_SEARCH_ROW_COUNT ||
+    records > EXCEL_ROW_COUNT
+  );
+}
+
 export async function readCsv(bytes: Buffer): Promise<Table> {
   const text = decodeText(bytes);
-  const records: AsyncIterable<string[]> = Readable.from(iterateChunks(Buffer.from(text))).pipe(
-    parse({ ...PARSER_OPTIONS, delimiter: chooseDelimiter(text) }),
-  );
+  const { delimiter, width } = chooseDialect(text);
+  // csv-parse is slow on each row whose width differs from the first row's, which a title would be.
+  const paddedText = `${delimiter.repeat(width - 1)}\n${text}`;
   const rows: TableRow[] = [];
-  let rowNumber = 0;
+
+  function collectRow(record: string[], info: Info): null {
+    const rowNumber = info.records + info.empty_lines - 1;
+    const row = { rowNumber, cells: record.map((cell) => cell.trim()) };
+    if (!isEmptyRow(row)) rows.push(row);
+    if (isPastRowLimit(rows.length, info)) throw createRowLimitError();
+    return null;
+  }
+
   try {
-    for await (const record of records) {
-      rowNumber += 1;
-      const row = { rowNumber, cells: record.map((cell) => cell.trim()) };
-      if (!isEmptyRow(row)) rows.push(row);
-      if (rows.length > MAX_IMPORT_ROW_COUNT + HEADER_SEARCH_ROW_COUNT) throw createRowLimitError();
-    }
+    const parser = parse({ ...PARSER_OPTIONS, delimiter, on_record: collectRow });
+    await pipeline(iterateChunks(Buffer.from(paddedText)), parser.resume());
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
+    const rowNumber = rows.at(-1)?.rowNumber ?? 0;
     throw new ApiError(422, 'import_csv_syntax', `${error.code} after row ${rowNumber}`);
   }
   return { name: '', rows };

@@ -58,7 +58,8 @@ export function readSourceRows(layout: Layout, ledgerCurrency: CurrencyCode): So
     const date = parseDateReadings(getCell(row, mapping.date));
     const amount = parseAmountReadings(getCell(row, mapping.amount));
     return {
-      ...row,
+      rowNumber: row.rowNumber,
+      cells: row.cells,
       getText,
       skipReason: findStructuralSkipReason(row, date, layout) ?? format.findSkipReason(getText),
       date,
