@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   addExpense,
   openCapture,
@@ -8,9 +10,10 @@ import {
 } from '../support/entry';
 import { expect, test } from '../support/fixtures';
 import { createPhotoFile, pickFromGallery } from '../support/gallery';
+import { swipeLeft } from '../support/gestures';
 import { switchLedger } from '../support/navigation';
 import { setPermission } from '../support/permissions';
-import { createGroup, getToday, listExpenses, type TestUser } from '../support/test-user';
+import { createGroup, getToday, listExpenses, readBody, type TestUser } from '../support/test-user';
 
 let user: TestUser;
 
@@ -160,6 +163,29 @@ test('Save stores the chosen ledger and payer', async ({ page, createUser }) => 
   await expect
     .poll(() => listExpenses(user, group.id))
     .toMatchObject([{ authorId: user.profile.id, payerId: member.profile.id }]);
+});
+
+test('a swipe reveals the categories beyond the first ten', async ({ page }) => {
+  const body = {
+    id: randomUUID(),
+    ledgerId: user.personalLedger.id,
+    name: 'Pets',
+    color: '#0D9488',
+    icon: 'paw-print',
+    defaultFixed: false,
+  } as const;
+  await readBody(user.api.POST('/categories', { body }));
+  await openEntryWithoutMedia(page);
+  const lastCategory = page
+    .getByRole('radiogroup', { name: 'Category' })
+    .getByRole('radio')
+    .nth(10);
+  await expect(lastCategory).toBeAttached();
+  await expect(lastCategory).not.toBeInViewport();
+
+  await swipeLeft(page.getByRole('radiogroup', { name: 'Category' }));
+
+  await expect(lastCategory).toBeInViewport();
 });
 
 test('closing a form with input asks first and can keep it', async ({ page }) => {

@@ -1,5 +1,4 @@
-import { Redirect } from 'expo-router';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Expense } from '@/api/types';
@@ -74,9 +73,13 @@ export function BatchEntryScreen(): ReactElement {
   const batchStorage = useEntryBatchStorage();
   const [request] = useState(batchStorage.load);
   const { status, value: batch } = usePromiseState(request);
+  const isMissing = status !== 'pending' && batch === null;
+
+  useEffect(() => {
+    if (isMissing) navigateBack();
+  }, [isMissing]);
 
   if (batch) return <BatchSequence initialBatch={batch} />;
-  if (status !== 'pending') return <Redirect href="/" />;
   return (
     <Screen header={<ScreenHeader leading="close" />}>
       <ListSkeleton />

@@ -9,6 +9,7 @@ import { Keypad } from '@/components/keypad/Keypad';
 import { DatePickerDialog } from '@/components/ui/DatePickerDialog';
 import { Pill } from '@/components/ui/Pill';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { RADII } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useEntryLayout } from '@/hooks/useEntryLayout';
 import type { EntryModel } from '@/hooks/useEntryModel';
@@ -47,8 +48,8 @@ export function EntryPanel({
       padding={padding}
       paddingBottom={Math.max(insets.bottom + 4, padding)}
       backgroundColor="$card"
-      borderTopLeftRadius="$sheet"
-      borderTopRightRadius="$sheet"
+      borderTopLeftRadius={RADII.sheet}
+      borderTopRightRadius={RADII.sheet}
     >
       <XStack justifyContent="space-between" gap="$2">
         <Pill

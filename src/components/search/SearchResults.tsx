@@ -62,7 +62,7 @@ export function SearchResults({
 
   return (
     <>
-      <YStack gap="$2" paddingHorizontal="$page" paddingVertical="$1">
+      <YStack gap="$2" paddingHorizontal="$page" paddingTop="$3" paddingBottom="$1">
         <SearchSummary
           search={search}
           currency={currency}
