@@ -6,6 +6,7 @@ import { createApiClient, type ApiClient } from './api-client';
 
 export interface ProductionServer {
   url: string;
+  pid: number | undefined;
   anonymous: ApiClient;
   /** Resolves to the exit code, or to null when the signal ended the process. */
   stop: (signal?: NodeJS.Signals) => Promise<number | null>;
@@ -17,7 +18,7 @@ export async function startProductionServer(
   environment: Environment,
 ): Promise<ProductionServer> {
   const child = spawn(process.execPath, [mainPath], {
-    env: { ...environment, PORT: '0' },
+    env: { NODE_ENV: 'production', ...environment, PORT: '0' },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');
@@ -32,6 +33,7 @@ export async function startProductionServer(
   const url = `http://127.0.0.1:${port}`;
   return {
     url,
+    pid: child.pid,
     anonymous: createApiClient(url),
     async stop(signal = 'SIGTERM') {
       child.kill(signal);

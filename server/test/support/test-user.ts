@@ -17,7 +17,7 @@ export interface TestUser extends ApiClient {
 
 /** A signed-in, onboarded user on the first day of the trial. It has no password. */
 export async function createTestUser(
-  { url, dependencies }: TestServer,
+  { url, dependencies }: Pick<TestServer, 'url' | 'dependencies'>,
   onboarding: Partial<Onboarding> & { email?: string } = {},
 ): Promise<TestUser> {
   const { email = `${randomUUID()}@example.com`, ...fields } = onboarding;
