@@ -27,7 +27,7 @@ const TINT_COLORS: Record<TintStep, { background: ThemeColorName; foreground: Th
 };
 
 const MAX_TEXT_SCALE = 1.15;
-const SCRIM_LOCATIONS = [0, 0.42, 0.58, 1] as const;
+const SCRIM_LOCATIONS = [0, 0.5, 1] as const;
 
 /** One pixel of the month: the day's cover photo, or a block tinted by its total. */
 export function DayTile({
@@ -65,7 +65,6 @@ export function DayTile({
           <LinearGradient
             colors={[
               colors.scrim,
-              colors.scrimClear,
               colors.scrimClear,
               isTotalHidden ? colors.scrimClear : colors.scrim,
             ]}

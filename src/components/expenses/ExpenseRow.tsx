@@ -26,7 +26,7 @@ export interface ExpenseRowProps {
   /** Opens the expense by default. */
   onPress?: () => void;
   onLongPress?: () => void;
-  /** A separate control at the right edge. */
+  /** A separate control at the right edge; Retry upload replaces it while an upload has failed. */
   trailing?: ReactNode;
 }
 
@@ -129,8 +129,7 @@ export function ExpenseRow({
           )}
         </View>
       </Touchable>
-      {failedMedia && <RetryUploadButton media={failedMedia} />}
-      {trailing}
+      {failedMedia ? <RetryUploadButton media={failedMedia} /> : trailing}
     </View>
   );
 }

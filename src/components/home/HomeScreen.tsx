@@ -67,7 +67,8 @@ export function HomeScreen(): ReactElement {
     <Screen isTab isScrollable={false} header={<HomeHeader month={month} />}>
       <MonthSummary
         homeMonth={homeMonth}
-        calendar={status === 'ready' ? calendar : null}
+        status={status}
+        calendar={calendar}
         currency={ledger.currency}
       />
       <View style={styles.budget}>

@@ -14,17 +14,23 @@ import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TARGET_SIZE } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { HomeMonth } from '@/hooks/useHomeMonth';
+import type { LoadStatus } from '@/sync/expense-queries';
 import type { CalendarMonth } from '@/utils/calendar';
 import { ConnectionBadge } from './ConnectionBadge';
 
 export interface MonthSummaryProps {
   homeMonth: HomeMonth;
-  /** Null until the month has loaded. */
-  calendar: CalendarMonth | null;
+  status: LoadStatus;
+  calendar: CalendarMonth;
   currency: CurrencyCode;
 }
 
-export function MonthSummary({ homeMonth, calendar, currency }: MonthSummaryProps): ReactElement {
+export function MonthSummary({
+  homeMonth,
+  status,
+  calendar,
+  currency,
+}: MonthSummaryProps): ReactElement {
   const { t } = useTranslation(['home', 'common']);
   const { formatDate } = useDateFormatter();
   const { month, isCurrentMonth, canStep, stepMonth, showCurrentMonth } = homeMonth;
@@ -60,7 +66,7 @@ export function MonthSummary({ homeMonth, calendar, currency }: MonthSummaryProp
       </XStack>
       <XStack alignItems="center" gap="$2" minHeight={52}>
         <View flex={1}>
-          {calendar ? (
+          {status === 'ready' && (
             <Amount
               testID="month-total"
               amount={calendar.total}
@@ -68,8 +74,12 @@ export function MonthSummary({ homeMonth, calendar, currency }: MonthSummaryProp
               size={42}
               shouldCountUp
             />
-          ) : (
-            <Skeleton width="70%" height={36} />
+          )}
+          {status === 'loading' && <Skeleton width="70%" height={36} />}
+          {status === 'error' && (
+            <AppText aria-hidden variant="display" color="textMuted">
+              —
+            </AppText>
           )}
         </View>
         <IconButton
@@ -85,7 +95,7 @@ export function MonthSummary({ homeMonth, calendar, currency }: MonthSummaryProp
           onPress={() => stepMonth(1)}
         />
       </XStack>
-      <PendingRateBadge count={calendar?.pendingCount ?? 0} />
+      <PendingRateBadge count={calendar.pendingCount} />
     </YStack>
   );
 }

@@ -30,11 +30,14 @@ export interface MonthImageScreenProps {
 /** Gives every month's picture the same proportions, whatever its week count. */
 const GRID_HEIGHT_PER_WINDOW_WIDTH = 0.98;
 
+/** The header, the footer and the picture's own title and logo. */
+const RESERVED_HEIGHT = 360;
+
 export function MonthImageScreen({ month }: MonthImageScreenProps): ReactElement {
   const { t } = useTranslation(['home', 'common']);
   const { formatDate } = useDateFormatter();
   const { viewSnapshot, sharing } = useServices();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const ledger = useActiveLedger();
   const { status, expenses, calendar, retry } = useCalendarMonth(ledger, month);
   const imageRef = useRef<View>(null);
@@ -104,7 +107,10 @@ export function MonthImageScreen({ month }: MonthImageScreenProps): ReactElement
           month={month}
           calendar={calendar}
           cellHeight={fitCellHeight(
-            { width, height: width * GRID_HEIGHT_PER_WINDOW_WIDTH },
+            {
+              width,
+              height: Math.min(width * GRID_HEIGHT_PER_WINDOW_WIDTH, height - RESERVED_HEIGHT),
+            },
             countWeeksInMonth(month),
           )}
           areAmountsShown={areAmountsShown}

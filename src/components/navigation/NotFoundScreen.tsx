@@ -3,18 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { useSession } from '@/hooks/useSession';
-
-const START_PATHS = {
-  restoring: '/',
-  'signed-out': '/sign-in',
-  onboarding: '/onboarding',
-  'signed-in': '/',
-} as const;
+import { useStartPath } from '@/hooks/useStartPath';
 
 export function NotFoundScreen(): ReactElement {
   const { t } = useTranslation();
-  const status = useSession((session) => session.status);
+  const startPath = useStartPath();
 
   return (
     <Screen>
@@ -24,7 +17,7 @@ export function NotFoundScreen(): ReactElement {
         message={t('notFound.message')}
         action={{
           label: t('notFound.action'),
-          onPress: () => router.dismissTo(START_PATHS[status]),
+          onPress: () => router.dismissTo(startPath),
         }}
       />
     </Screen>

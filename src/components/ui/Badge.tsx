@@ -39,6 +39,6 @@ export function Badge({ text, tone = 'accent', icon, isPlain = false }: BadgePro
 }
 
 const styles = StyleSheet.create({
-  badge: { flexDirection: 'row', alignItems: 'center', gap: 4, flexShrink: 1 },
+  badge: { flexDirection: 'row', alignItems: 'center', gap: 4, flexShrink: 1, maxWidth: '100%' },
   capsule: { paddingHorizontal: 11, paddingVertical: 6, borderRadius: RADII.full },
 });
