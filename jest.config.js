@@ -39,6 +39,8 @@ function createProject(platform, roots) {
 }
 
 module.exports = {
+  // The first render of a screen loads and transforms its libraries.
+  testTimeout: 30_000,
   projects: [
     createProject('ios', ['<rootDir>/src']),
     createProject('android', ['<rootDir>/src/services']),

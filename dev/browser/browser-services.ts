@@ -46,6 +46,7 @@ export async function createBrowserServices(): Promise<Services> {
     appState,
     backgroundTask: { register: async () => undefined },
     mediaFiles: await loadMediaFiles(),
+    clearCaches: async () => undefined,
     fileTransfer,
     documentPicker,
     gallery,

@@ -34,6 +34,8 @@ export interface Services {
   appState: AppState;
   backgroundTask: BackgroundTask;
   mediaFiles: MediaFiles;
+  /** Deletes cached images, downloads and temporary captures, but nothing in `mediaFiles`. */
+  clearCaches(): Promise<void>;
   fileTransfer: FileTransfer;
   documentPicker: DocumentPicker;
   gallery: Gallery;

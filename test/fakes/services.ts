@@ -72,6 +72,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     appState: { isActive: () => true, subscribe: () => doNothing },
     backgroundTask: { register: doNothing },
     mediaFiles: createMemoryMediaFiles(),
+    clearCaches: doNothing,
     fileTransfer: {
       uploadFiles: (request) => postMultipart(request, (uri) => new Blob([uri])),
       downloadFile: async ({ fileName }) => `file:///cache/${fileName}`,

@@ -7,6 +7,7 @@ import type { Services } from '../services';
 import { appState } from './app-state';
 import { authBrowser } from './auth-browser';
 import { backgroundTask } from './background-task';
+import { clearCaches } from './caches';
 import { createCrashReporter } from './crash-reporter';
 import { cryptography } from './cryptography';
 import { documentPicker } from './document-picker';
@@ -54,6 +55,7 @@ export function createNativeServices({
     appState,
     backgroundTask,
     mediaFiles: createMediaFiles(),
+    clearCaches,
     fileTransfer,
     documentPicker,
     gallery,
