@@ -23,6 +23,7 @@ import { installation } from './installation';
 import { notifications } from './notifications';
 import { permissions } from './permissions';
 import { sharing } from './sharing';
+import { storage } from './storage';
 import { extractPoster } from './video-frames';
 
 async function selectBillingOutcome(): Promise<BillingOutcome> {
@@ -40,7 +41,7 @@ export async function createBrowserServices(): Promise<Services> {
     clock: systemClock,
     cryptography,
     installation,
-    storage: AsyncStorage,
+    storage,
     secureStorage: AsyncStorage,
     network: createNetwork(apiUrl),
     appState,
@@ -65,10 +66,7 @@ export async function createBrowserServices(): Promise<Services> {
     clipboard,
     viewSnapshot,
     haptics: { play: () => undefined },
-    billing: createFakeBilling(
-      { storage: AsyncStorage, clock: systemClock, cryptography },
-      selectBillingOutcome,
-    ),
+    billing: createFakeBilling({ storage, clock: systemClock, cryptography }, selectBillingOutcome),
     crashReporter: { reportError: console.error },
     maps: { ...fakeMaps, isAvailable: globalThis.DAYTILE_IS_MAP_AVAILABLE ?? true },
     CameraView: BrowserCameraView,
