@@ -2,7 +2,7 @@ import { useDeferredValue, useMemo } from 'react';
 
 import type { Expense, Ledger } from '@/api/types';
 import type { LoadStatus } from '@/sync/expense-queries';
-import { buildSearchIndex, searchExpenses, type SearchFilters } from '@/utils/search';
+import { createExpenseSearcher, type SearchFilters } from '@/utils/search';
 import { summarizeSpending, type SpendingSummary } from '@/utils/spending-summary';
 
 import { useCategories } from './useCategories';
@@ -32,10 +32,13 @@ export function useExpenseSearch(
   const deferredQuery = useDeferredValue(query);
   const deferredFilters = useDeferredValue(filters);
 
-  const index = useMemo(() => buildSearchIndex(expenses, categories), [expenses, categories]);
+  const searchExpenses = useMemo(
+    () => createExpenseSearcher(categories, separators),
+    [categories, separators],
+  );
   const results = useMemo(
-    () => searchExpenses(index, deferredQuery, deferredFilters, separators),
-    [index, deferredQuery, deferredFilters, separators],
+    () => searchExpenses(expenses, deferredQuery, deferredFilters),
+    [searchExpenses, expenses, deferredQuery, deferredFilters],
   );
   const summary = useMemo(
     () => summarizeSpending(results, ledger.currency),

@@ -2,17 +2,14 @@ import type { Expense } from '@/api/types';
 
 import { createCategoryRows, createExpenseRow } from '../../test/fakes/api/rows';
 import { DEFAULT_SEPARATORS } from './format-money';
-import {
-  buildSearchIndex,
-  EMPTY_SEARCH_FILTERS,
-  searchExpenses,
-  type SearchFilters,
-} from './search';
+import { createExpenseSearcher, EMPTY_SEARCH_FILTERS, type SearchFilters } from './search';
 
 const categories = createCategoryRows('ledger').map((category) => ({
   ...category,
   id: category.name,
 }));
+
+const searchExpenses = createExpenseSearcher(categories, DEFAULT_SEPARATORS);
 
 function createRow(fields: Partial<Expense> = {}): Expense {
   return createExpenseRow({ ledgerId: 'ledger', authorId: 'mina', categoryId: 'Café', ...fields });
@@ -23,8 +20,8 @@ function isMatch(
   query: string,
   separators = DEFAULT_SEPARATORS,
 ): boolean {
-  const index = buildSearchIndex([createRow(fields)], categories);
-  return searchExpenses(index, query, EMPTY_SEARCH_FILTERS, separators).length === 1;
+  const search = createExpenseSearcher(categories, separators);
+  return search([createRow(fields)], query, EMPTY_SEARCH_FILTERS).length === 1;
 }
 
 const DOLLAR_FIELDS = {
@@ -70,14 +67,9 @@ test.each<[string, Partial<SearchFilters>, Partial<Expense>]>([
   ['cost type', { costType: 'fixed' }, { isFixed: true }],
 ])('filters by %s', (_title, filters, matchingFields) => {
   const matchingRow = createRow(matchingFields);
-  const index = buildSearchIndex([createRow(), matchingRow], categories);
+  const expenses = [createRow(), matchingRow];
 
-  const results = searchExpenses(
-    index,
-    '',
-    { ...EMPTY_SEARCH_FILTERS, ...filters },
-    DEFAULT_SEPARATORS,
-  );
+  const results = searchExpenses(expenses, '', { ...EMPTY_SEARCH_FILTERS, ...filters });
 
   expect(results).toEqual([matchingRow]);
 });
@@ -88,26 +80,18 @@ test.each([
 ] as const)(
   'applies the media filter "%s" to an expense without media',
   (mediaType, expectedCount) => {
-    const index = buildSearchIndex([createRow()], categories);
+    const expenses = [createRow()];
 
-    const results = searchExpenses(
-      index,
-      '',
-      { ...EMPTY_SEARCH_FILTERS, mediaType },
-      DEFAULT_SEPARATORS,
-    );
+    const results = searchExpenses(expenses, '', { ...EMPTY_SEARCH_FILTERS, mediaType });
 
     expect(results).toHaveLength(expectedCount);
   },
 );
 
 test('returns the newest expense first', () => {
-  const index = buildSearchIndex(
-    [createRow({ date: '2025-01-01' }), createRow({ date: '2026-01-01' })],
-    categories,
-  );
+  const expenses = [createRow({ date: '2025-01-01' }), createRow({ date: '2026-01-01' })];
 
-  const results = searchExpenses(index, '', EMPTY_SEARCH_FILTERS, DEFAULT_SEPARATORS);
+  const results = searchExpenses(expenses, '', EMPTY_SEARCH_FILTERS);
 
   expect(results.map(({ date }) => date)).toEqual(['2026-01-01', '2025-01-01']);
 });

@@ -26,11 +26,12 @@ export const EMPTY_SEARCH_FILTERS: SearchFilters = {
   mediaType: null,
 };
 
-export interface SearchIndexEntry {
-  expense: Expense;
-  /** The folded note, place label and category names. */
-  text: string;
-}
+/** Takes expenses ascending by date and returns the matches newest first. */
+export type ExpenseSearcher = (
+  expenses: readonly Expense[],
+  query: string,
+  filters: SearchFilters,
+) => Expense[];
 
 interface SearchTerm {
   text: string;
@@ -40,44 +41,43 @@ interface SearchTerm {
 
 const CURRENCY_SYMBOLS = Object.values(CURRENCIES).map(({ symbol }) => foldText(symbol));
 
-/** `expenses` ascend by date; the index is newest first. */
-export function buildSearchIndex(
-  expenses: readonly Expense[],
+/** Every word of the query must match a text or an amount. Keep the searcher between queries. */
+export function createExpenseSearcher(
   categories: readonly Category[],
-): SearchIndexEntry[] {
-  const foldCachedText = memoizeFoldText();
+  separators: NumberSeparators,
+): ExpenseSearcher {
   const namesByCategoryId = new Map(
     categories.map((category) => [
       category.id,
-      foldText(`${getCategoryName(category, 'en')} ${getCategoryName(category, 'ko')}`),
+      `${getCategoryName(category, 'en')} ${getCategoryName(category, 'ko')}`,
     ]),
   );
-  return expenses
-    .map((expense) => {
-      const { note, placeLabel, categoryId } = expense;
-      const categoryNames = namesByCategoryId.get(categoryId) ?? '';
-      return {
-        expense,
-        text: `${foldCachedText(note)} ${foldCachedText(placeLabel)} ${categoryNames}`,
-      };
-    })
-    .reverse();
-}
+  // Unicode normalisation is the slowest step, so it runs on first use and once per distinct text.
+  const foldTextOnce = memoize(foldText);
+  const getSearchText = memoize(({ note, placeLabel, categoryId }: Expense) =>
+    [note, placeLabel, namesByCategoryId.get(categoryId)]
+      .map((text) => foldTextOnce(text ?? ''))
+      .join(' '),
+  );
 
-/** Every word of `query` must match the text or an amount. */
-export function searchExpenses(
-  index: readonly SearchIndexEntry[],
-  query: string,
-  filters: SearchFilters,
-  separators: NumberSeparators,
-): Expense[] {
-  const terms = parseQuery(query, separators);
-  return index
-    .filter(
-      (entry) =>
-        matchesFilters(entry.expense, filters) && terms.every((term) => matchesTerm(entry, term)),
-    )
-    .map(({ expense }) => expense);
+  function matchesTerm(expense: Expense, { text, decimal }: SearchTerm): boolean {
+    if (getSearchText(expense).includes(text)) return true;
+    if (decimal === null) return false;
+    return (
+      matchesAmount(expense.amount, decimal) ||
+      matchesAmount(expense.amountInLedgerCurrency ?? '', decimal)
+    );
+  }
+
+  return (expenses, query, filters) => {
+    const terms = parseQuery(query, separators);
+    return expenses
+      .filter(
+        (expense) =>
+          matchesFilters(expense, filters) && terms.every((term) => matchesTerm(expense, term)),
+      )
+      .reverse();
+  };
 }
 
 export function hasActiveFilter(filters: SearchFilters): boolean {
@@ -86,14 +86,15 @@ export function hasActiveFilter(filters: SearchFilters): boolean {
   );
 }
 
-/** Notes and labels repeat, and Unicode normalisation is the slowest part of indexing. */
-function memoizeFoldText(): (text: string | null) => string {
-  const foldedTexts = new Map<string, string>();
-  return (text) => {
-    if (text === null) return '';
-    const foldedText = foldedTexts.get(text) ?? foldText(text);
-    foldedTexts.set(text, foldedText);
-    return foldedText;
+function memoize<Key>(computeText: (key: Key) => string): (key: Key) => string {
+  const texts = new Map<Key, string>();
+  return (key) => {
+    let text = texts.get(key);
+    if (text === undefined) {
+      text = computeText(key);
+      texts.set(key, text);
+    }
+    return text;
   };
 }
 
@@ -111,15 +112,6 @@ function parseDecimal(text: string, separators: NumberSeparators): string | null
     .replaceAll(separators.group, '')
     .replace(separators.decimal, '.');
   return /^\d+(\.\d*)?$/.test(decimal) ? decimal : null;
-}
-
-function matchesTerm({ expense, text }: SearchIndexEntry, term: SearchTerm): boolean {
-  if (text.includes(term.text)) return true;
-  if (term.decimal === null) return false;
-  return (
-    matchesAmount(expense.amount, term.decimal) ||
-    matchesAmount(expense.amountInLedgerCurrency ?? '', term.decimal)
-  );
 }
 
 /** The integer part must be equal: 10 matches 10.00 and 10.50, but not 100. */

@@ -266,17 +266,17 @@ test.describe('invalid input', () => {
   test('a full disk is reported, and the same input saves once there is space', async ({
     page,
   }) => {
-    const originalSetItem = await page.evaluateHandle(() => {
-      const { setItem } = Storage.prototype;
-      Storage.prototype.setItem = () => {
+    const originalPut = await page.evaluateHandle(() => {
+      const { put } = IDBObjectStore.prototype;
+      IDBObjectStore.prototype.put = () => {
         throw new DOMException('quota exceeded', 'QuotaExceededError');
       };
-      return setItem;
+      return put;
     });
     await saveEntry(page, 'Café', '4500');
     await expect(page.getByRole('alert').filter({ hasText: 'Free up some space' })).toBeVisible();
 
-    await originalSetItem.evaluate((setItem) => void (Storage.prototype.setItem = setItem));
+    await originalPut.evaluate((put) => void (IDBObjectStore.prototype.put = put));
     await pressSave(page);
 
     await expect.poll(() => listExpenses(user)).toMatchObject([{ amount: '4500' }]);

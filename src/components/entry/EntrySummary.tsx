@@ -5,6 +5,7 @@ import { XStack, YStack } from 'tamagui';
 import { CurrencySheet } from '@/components/pickers/CurrencySheet';
 import { PayerSheet } from '@/components/pickers/PayerSheet';
 import { Pill } from '@/components/ui/Pill';
+import { useEntryLayout } from '@/hooks/useEntryLayout';
 import type { EntryModel } from '@/hooks/useEntryModel';
 import { useMemberName } from '@/hooks/useMemberName';
 import { useProfile } from '@/hooks/useProfile';
@@ -19,6 +20,7 @@ export interface EntrySummaryProps {
 export function EntrySummary({ model }: EntrySummaryProps): ReactElement {
   const { store, draft, ledger, payerId } = model;
   const { t } = useTranslation('entry');
+  const { isCompact } = useEntryLayout();
   const profile = useProfile();
   const name = useMemberName()(ledger, payerId);
   const [openSheet, setOpenSheet] = useState<'currency' | 'payer' | null>(null);
@@ -32,7 +34,7 @@ export function EntrySummary({ model }: EntrySummaryProps): ReactElement {
             size="small"
             text={payerId === profile.id ? t('payer.paidByYou') : t('payer.paidByMember', { name })}
             label={t('payer.label', { name })}
-            hasChevron
+            hasChevron={!isCompact}
             onPress={() => setOpenSheet('payer')}
           />
         )}
