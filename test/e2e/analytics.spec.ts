@@ -78,6 +78,21 @@ test('filters a group by payer', async ({ page, createUser, signIn }) => {
   await expect(page.getByTestId('period-total')).toHaveText('₩91,000');
 });
 
+test.describe('in America/Los_Angeles', () => {
+  test.use({ timezoneId: 'America/Los_Angeles' });
+
+  test('counts the first day of a month in that month', async ({ page, createUser, signIn }) => {
+    const user = await createUser();
+    await createExpense(user, { date: '2026-02-01' });
+    await signIn(page, user);
+
+    await openAnalytics(page);
+
+    await expect(page.getByTestId('period-total')).toHaveText('₩4,500');
+    await expect(page.getByRole('button', { name: 'Sunday, 1 February, ₩4,500' })).toBeVisible();
+  });
+});
+
 test.describe('with expenses in January and February', () => {
   test.beforeEach(async ({ page, createUser, signIn }) => {
     const user = await createUser();

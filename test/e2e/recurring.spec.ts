@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { pressSave, selectCurrency } from '../support/entry';
 import { expect, test } from '../support/fixtures';
+import { swipeLeft } from '../support/gestures';
 import { switchLedger } from '../support/navigation';
 import { fillRuleForm, pickRuleDate, submitAmountSheet } from '../support/recurring';
 import { createGroup, listExpenses, readBody, type TestUser } from '../support/test-user';
@@ -175,6 +176,18 @@ test('records a rule offline and sends it after reconnecting', async ({
 
   await context.setOffline(false);
   await expect.poll(() => listExpenseDates(user)).toEqual(['2026-04-30']);
+});
+
+test('pauses a rule with a swipe on its row', async ({ page, createUser, signIn }) => {
+  const user = await createUser();
+  await createRentRule(user);
+  await signIn(page, user);
+  await openRecurring(page);
+
+  await swipeLeft(page.getByRole('button', { name: /^Rent/ }));
+  await page.getByRole('button', { name: 'Pause' }).click();
+
+  await expect.poll(() => listRules(user)).toMatchObject([{ paused: true }]);
 });
 
 test('shows the rule of another member read-only', async ({ page, createUser, signIn }) => {

@@ -56,10 +56,15 @@ export function BarChart({
     onSelectBar(bar);
   }
 
+  function selectBarAtPoint({ x }: { x: number }): void {
+    selectBar(bars[Math.floor((x / width) * bars.length)]);
+  }
+
   const scrub = Gesture.Pan()
     .runOnJS(true)
     .activateAfterLongPress(SCRUB_DELAY_MS)
-    .onUpdate(({ x }) => selectBar(bars[Math.floor((x / width) * bars.length)]));
+    .onStart(selectBarAtPoint)
+    .onUpdate(selectBarAtPoint);
 
   return (
     <YStack role="group" aria-label={t('chart.label', { average: averageText })} gap="$1.5">

@@ -54,10 +54,7 @@ export function CategoryCard({
   return (
     <Card paddingTop="$2" paddingBottom={isCollapsible ? '$1' : '$2'}>
       <XStack flexWrap="wrap" justifyContent="center" columnGap="$4">
-        <YStack
-          paddingVertical={isCollapsible ? '$5' : '$2'}
-          justifyContent={isCollapsible ? 'flex-start' : 'center'}
-        >
+        <YStack paddingVertical="$2" justifyContent="center">
           <DonutChart
             segments={shares}
             label={t('categories.chartLabel', {
@@ -72,7 +69,7 @@ export function CategoryCard({
           justifyContent="center"
           flexGrow={1}
           flexShrink={1}
-          flexBasis={MIN_LEGEND_WIDTH * fontScale}
+          flexBasis={isCollapsible && isExpanded ? '100%' : MIN_LEGEND_WIDTH * fontScale}
         >
           {visibleShares.map((share) => (
             <Touchable

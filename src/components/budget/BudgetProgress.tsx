@@ -8,8 +8,9 @@ import type { BudgetUsage } from '@/utils/budget';
 
 export interface BudgetProgressProps {
   usage: BudgetUsage;
+  title?: string;
   caption: string;
-  /** Shown at the right of `caption`. */
+  /** Shown at the right of `title`, or of `caption` when there is no title. */
   detail: string | null;
   /** The bar's colour until the budget is exceeded; the accent by default. */
   color?: string;
@@ -17,28 +18,38 @@ export interface BudgetProgressProps {
 
 export function BudgetProgress({
   usage,
+  title,
   caption,
   detail,
   color,
 }: BudgetProgressProps): ReactElement {
   const colors = useThemeColors();
   const isOverspent = usage.overspent > 0n;
+  const detailText = detail !== null && (
+    <AppText
+      variant={isOverspent ? 'captionStrong' : 'caption'}
+      color={isOverspent ? 'danger' : 'textMuted'}
+    >
+      {detail}
+    </AppText>
+  );
 
   return (
     <YStack gap="$1.5">
+      {title !== undefined && (
+        <XStack alignItems="center" justifyContent="space-between" columnGap="$2" flexWrap="wrap">
+          <AppText weight="medium" numberOfLines={1}>
+            {title}
+          </AppText>
+          {detailText}
+        </XStack>
+      )}
       <ProgressBar progress={usage.fillRatio} color={isOverspent ? colors.danger : color} />
       <XStack justifyContent="space-between" columnGap="$2" flexWrap="wrap">
         <AppText variant="caption" color="textMuted">
           {caption}
         </AppText>
-        {detail !== null && (
-          <AppText
-            variant={isOverspent ? 'captionStrong' : 'caption'}
-            color={isOverspent ? 'danger' : 'textMuted'}
-          >
-            {detail}
-          </AppText>
-        )}
+        {title === undefined && detailText}
       </XStack>
     </YStack>
   );

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { YStack } from 'tamagui';
 
-import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { useMinorUnitsFormatter } from '@/hooks/useMinorUnitsFormatter';
 import { getBudgetUsage } from '@/utils/budget';
@@ -47,11 +46,14 @@ export function BudgetRow({
   const content = (
     <>
       {leading}
-      <YStack flex={1} gap="$1.5">
-        <AppText weight="medium" numberOfLines={1}>
-          {title}
-        </AppText>
-        <BudgetProgress usage={usage} caption={caption} detail={detail} color={color} />
+      <YStack flex={1}>
+        <BudgetProgress
+          title={title}
+          usage={usage}
+          caption={caption}
+          detail={detail}
+          color={color}
+        />
       </YStack>
     </>
   );

@@ -3,10 +3,10 @@ import Scan from 'lucide-react-native/icons/scan';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { useThemeName, View, YStack } from 'tamagui';
+import { useThemeName, YStack } from 'tamagui';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { ADD_BUTTON_OVERLAP, PAGE_MARGIN, SHADOWS } from '@/constants/theme';
+import { ADD_BUTTON_OVERLAP, PAGE_MARGIN } from '@/constants/theme';
 import type { LocatedExpense } from '@/hooks/useLocatedExpenses';
 import { useServices } from '@/hooks/useServices';
 import type { MapHandle, MapRegion } from '@/services/map';
@@ -18,6 +18,7 @@ import {
   type MapPin,
 } from '@/utils/map-pins';
 
+import { FloatingSurface } from './FloatingSurface';
 import { PinCard } from './PinCard';
 import { PinMarker } from './PinMarker';
 
@@ -93,13 +94,13 @@ export function ExpenseMap({ expenses, fittedRegion, currency }: ExpenseMapProps
             onClose={() => setSelectedIds(NO_SELECTION)}
           />
         ) : (
-          <View alignSelf="flex-end" borderRadius="$full" boxShadow={SHADOWS.raised}>
+          <FloatingSurface alignSelf="flex-end">
             <IconButton
               icon={Scan}
               label={t('fitAll')}
               onPress={() => mapRef.current?.animateToRegion(fittedRegion)}
             />
-          </View>
+          </FloatingSurface>
         )}
       </YStack>
     </>

@@ -15,6 +15,7 @@ import { useServices } from '@/hooks/useServices';
 import { fitRegion } from '@/utils/map-region';
 
 import { ExpenseMap } from './ExpenseMap';
+import { FloatingSurface } from './FloatingSurface';
 import { MapEmptyState } from './MapEmptyState';
 import { MapPeriodPicker } from './MapPeriodPicker';
 
@@ -39,8 +40,12 @@ export function MapScreen(): ReactElement {
         paddingVertical="$2"
         pointerEvents="box-none"
       >
-        <LedgerSwitcher />
-        <MapPeriodPicker period={period} onChange={setPeriod} onChangeUnit={setUnit} />
+        <FloatingSurface>
+          <LedgerSwitcher />
+        </FloatingSurface>
+        <FloatingSurface>
+          <MapPeriodPicker period={period} onChange={setPeriod} onChangeUnit={setUnit} />
+        </FloatingSurface>
       </XStack>
       {fittedRegion && maps.isAvailable && (
         <ExpenseMap expenses={expenses} fittedRegion={fittedRegion} currency={ledger.currency} />

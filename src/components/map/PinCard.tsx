@@ -52,7 +52,7 @@ export function PinCard({ expenses, currency, onClose }: PinCardProps): ReactEle
       style={{ borderRadius: RADII.card, boxShadow: SHADOWS.floating }}
     >
       {isFocused && <AndroidBackListener onBack={onClose} />}
-      <Card testID="pin-card" padding={0} overflow="hidden">
+      <Card testID="pin-card" padding={0} overflow="hidden" borderWidth={1} borderColor="$raised">
         {expenses.length > 1 && (
           <>
             <XStack alignItems="center" gap="$1" paddingLeft="$3.5" paddingRight="$1">

@@ -14,7 +14,7 @@ export const recurring = {
   expired: 'Adding one needs a plan. Existing ones keep recording.',
   seePlans: 'See plans',
   form: {
-    newTitle: 'New recurring expense',
+    newTitle: 'New recurring',
     editTitle: 'Recurring expense',
     name: 'Name',
     namePlaceholder: 'Rent, music, transit pass…',
