@@ -3,12 +3,16 @@ import fc, { type Arbitrary } from 'fast-check';
 import { resolveReference, type JsonSchema, type Operation, type RequestInput } from './operations';
 import { SEED } from './settings';
 
-/** The odds of a known value against a generated one, and of a present optional field. */
-const KNOWN_VALUE_WEIGHT = 12;
 const MAX_ARRAY_LENGTH = 4;
 
 /** By field name: values such as existing ids, without which few requests would reach a write. */
 export type KnownValues = Partial<Record<string, unknown[]>>;
+
+interface GeneratorOptions {
+  knownValues: KnownValues;
+  /** The odds of a known value against a generated one, and of a present optional field. */
+  knownValueWeight: number;
+}
 
 function createInstantArbitrary(min: string, max: string): Arbitrary<string> {
   return fc
@@ -32,13 +36,13 @@ function createStringArbitrary(schema: JsonSchema): Arbitrary<unknown> {
 
 function createObjectArbitrary(
   { properties = {}, required = [], additionalProperties }: JsonSchema,
-  knownValues: KnownValues,
+  options: GeneratorOptions,
 ): Arbitrary<unknown> {
   if (additionalProperties)
-    return fc.dictionary(fc.uuid(), createArbitrary(additionalProperties, knownValues));
+    return fc.dictionary(fc.uuid(), createArbitrary(additionalProperties, options));
   const entries = Object.entries(properties).map(([name, schema]) => {
-    const arbitrary = createFieldArbitrary(name, schema, knownValues);
-    const optional = fc.option(arbitrary, { nil: undefined, freq: KNOWN_VALUE_WEIGHT });
+    const arbitrary = createFieldArbitrary(name, schema, options);
+    const optional = fc.option(arbitrary, { nil: undefined, freq: options.knownValueWeight });
     return [name, required.includes(name) ? arbitrary : optional] as const;
   });
   return fc.record(Object.fromEntries(entries), { noNullPrototype: true });
@@ -47,15 +51,18 @@ function createObjectArbitrary(
 function createFieldArbitrary(
   name: string,
   schema: JsonSchema,
-  knownValues: KnownValues,
+  options: GeneratorOptions,
 ): Arbitrary<unknown> {
-  const generated = createArbitrary(schema, knownValues);
-  const values = knownValues[name];
+  const generated = createArbitrary(schema, options);
+  const values = options.knownValues[name];
   if (!values) return generated;
-  return fc.oneof({ arbitrary: fc.constantFrom(...values), weight: KNOWN_VALUE_WEIGHT }, generated);
+  return fc.oneof(
+    { arbitrary: fc.constantFrom(...values), weight: options.knownValueWeight },
+    generated,
+  );
 }
 
-function createArbitrary(reference: JsonSchema, knownValues: KnownValues): Arbitrary<unknown> {
+function createArbitrary(reference: JsonSchema, options: GeneratorOptions): Arbitrary<unknown> {
   const schema = resolveReference(reference);
   const { type, minimum: min, maximum: max, items = {} } = schema;
   if (schema.enum) return fc.constantFrom(...schema.enum);
@@ -63,7 +70,7 @@ function createArbitrary(reference: JsonSchema, knownValues: KnownValues): Arbit
     ? type.map((member) => ({ ...schema, type: member }))
     : (schema.anyOf ?? schema.oneOf);
   if (alternatives)
-    return fc.oneof(...alternatives.map((member) => createArbitrary(member, knownValues)));
+    return fc.oneof(...alternatives.map((member) => createArbitrary(member, options)));
 
   switch (type) {
     case 'null':
@@ -77,9 +84,9 @@ function createArbitrary(reference: JsonSchema, knownValues: KnownValues): Arbit
     case 'string':
       return createStringArbitrary(schema);
     case 'array':
-      return fc.array(createArbitrary(items, knownValues), { maxLength: MAX_ARRAY_LENGTH });
+      return fc.array(createArbitrary(items, options), { maxLength: MAX_ARRAY_LENGTH });
     case 'object':
-      return createObjectArbitrary(schema, knownValues);
+      return createObjectArbitrary(schema, options);
     default:
       throw new Error(`no arbitrary for schema ${JSON.stringify(schema)}`);
   }
@@ -88,11 +95,11 @@ function createArbitrary(reference: JsonSchema, knownValues: KnownValues): Arbit
 /** Samples without shrinking, because each request can change the server's state. */
 export function generateInputs(
   { inputSchema, operationId }: Operation,
-  knownValues: KnownValues,
+  options: GeneratorOptions,
   inputCount: number,
 ): RequestInput[] {
   // Distinct seeds keep two operations from generating the same ids.
   const seed = SEED + fc.hash(`${operationId}/${inputCount}`);
-  const arbitrary = createArbitrary(inputSchema, knownValues) as Arbitrary<RequestInput>;
+  const arbitrary = createArbitrary(inputSchema, options) as Arbitrary<RequestInput>;
   return fc.sample(arbitrary, { seed, numRuns: inputCount });
 }

@@ -4,8 +4,8 @@ import { generateOccurrencesJob } from '../../src/modules/recurring/jobs';
 import { setUpOidcTestServer } from '../support/oidc';
 import { corruptInputs } from './corrupt-inputs';
 import { BODY_CORRUPTIONS, HEAD_CORRUPTIONS } from './corrupt-requests';
-import { generateInputs } from './generate-inputs';
-import { OPERATIONS, type Operation } from './operations';
+import { generateInputs, type KnownValues } from './generate-inputs';
+import { OPERATIONS, type Operation, type RequestInput } from './operations';
 import { encodeRequest, sendRequest, type HttpRequest, type Outcome } from './requests';
 import { createScenario, type Scenario } from './scenario';
 import { INPUT_COUNT } from './settings';
@@ -26,6 +26,15 @@ async function sendRequests(
   return outcomes;
 }
 
+/** Nearly always uses the known values, so that a corruption is the only fault of its request. */
+function generateAcceptableInputs(
+  operation: Operation,
+  knownValues: KnownValues,
+  inputCount: number,
+): RequestInput[] {
+  return generateInputs(operation, { knownValues, knownValueWeight: 1000 }, inputCount);
+}
+
 function listViolations(outcomes: Outcome[]): string[] {
   return outcomes.flatMap(({ violation }) => violation ?? []);
 }
@@ -35,9 +44,11 @@ describe.each(OPERATIONS)('$operationId', (operation) => {
 
   test('gives a declared response to requests generated from its schemas', async () => {
     const outcomes = await sendRequests(operation, ({ knownValues }) =>
-      generateInputs(operation, knownValues, hasInput ? INPUT_COUNT : 1).map((input) =>
-        encodeRequest(operation, input),
-      ),
+      generateInputs(
+        operation,
+        { knownValues, knownValueWeight: 12 },
+        hasInput ? INPUT_COUNT : 1,
+      ).map((input) => encodeRequest(operation, input)),
     );
 
     expect(listViolations(outcomes)).toEqual([]);
@@ -48,8 +59,8 @@ describe.each(OPERATIONS)('$operationId', (operation) => {
 
   test('gives a declared response when any one field is corrupt', async () => {
     const outcomes = await sendRequests(operation, ({ knownValues }) =>
-      corruptInputs(generateInputs(operation, knownValues, CORRUPTIBLE_INPUT_COUNT)).map((input) =>
-        encodeRequest(operation, input),
+      corruptInputs(generateAcceptableInputs(operation, knownValues, CORRUPTIBLE_INPUT_COUNT)).map(
+        (input) => encodeRequest(operation, input),
       ),
     );
 
@@ -63,7 +74,7 @@ describe.each(OPERATIONS)('$operationId', (operation) => {
     });
 
     const outcomes = await sendRequests(operation, ({ knownValues }) =>
-      generateInputs(operation, knownValues, 1).flatMap((input) => {
+      generateAcceptableInputs(operation, knownValues, 1).flatMap((input) => {
         const request = encodeRequest(operation, input);
         const badTarget = operation.path.replace(/\{\w+\}/g, '%E0%A4%A');
         return [

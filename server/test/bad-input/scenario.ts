@@ -35,6 +35,8 @@ const FIELD_VALUES: KnownValues = {
   amount: ['1', '4500', '999999999999'],
   lat: [37.5665, -90, Number.MIN_VALUE],
   lng: [126.978, 180, -Number.MIN_VALUE],
+  name: ['Name'],
+  displayName: ['Name'],
   note: ['Latte', '라떼 ☕'],
   placeLabel: ['Café'],
   maxExpenseCount: [0, 10],
@@ -113,7 +115,7 @@ export async function createScenario(server: TestServer, { path }: Operation): P
   const { id, ...resourceValues } = await createResourceValues(server, fixture, path.split('/')[1]);
   const knownValues = {
     ...FIELD_VALUES,
-    ledgerId: [ledger.id, ledger.id, ledger.id, personalLedger.id],
+    ledgerId: [ledger.id],
     categoryId: [ledger.categoryIds.cafe, randomUUID()],
     categoryIds: [[ledger.categoryIds.fun, personalLedger.categoryIds.fun]],
     payerId: [owner.id, owner.id, member.id],
