@@ -15,7 +15,11 @@ export const authRoutes = [
     isPublic: true,
     body: emailSignInSchema,
     response: sessionSchema,
-    errors: { 401: ['invalid_credentials'], 409: ['email_taken'], 429: ['rate_limited'] },
+    errors: {
+      401: ['invalid_credentials', 'unauthenticated'],
+      409: ['email_taken'],
+      429: ['rate_limited'],
+    },
     async handle({ body, dependencies, request }) {
       await dependencies.rateLimiter.consumeAttempt(AUTH_ADDRESS_LIMIT, request.ip);
       const authenticate = body.intent === 'sign-up' ? signUpWithEmail : signInWithEmail;

@@ -13,7 +13,7 @@ import { assertBelowLedgerLimit, lockOnboardedUser } from './members';
 
 /** Higher than the limit of one user, because a household or a carrier shares an address. */
 const ADDRESS_FAILURE_LIMIT: RateLimit = {
-  name: 'join_address',
+  name: 'join-address',
   maxAttemptCount: 30,
   windowSec: 15 * 60,
   isPerAddress: true,

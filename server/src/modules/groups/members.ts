@@ -2,20 +2,16 @@ import { and, eq, isNull } from 'drizzle-orm';
 import type { Transaction } from '../../db/client';
 import { ledgers, memberships } from '../../db/schema/ledgers';
 import { recurringRules } from '../../db/schema/recurring-rules';
-import { users } from '../../db/schema/users';
 import { ApiError } from '../../http/api-error';
+import { lockUser } from '../auth/accounts';
 import { isLedgerOfUser, type LockedLedger } from '../ledgers/lock';
 
 export const MAX_LEDGER_COUNT = 100;
 
 /** Serialises one user's joins and group creations with each other and with account deletion. */
 export async function lockOnboardedUser(tx: Transaction, userId: string): Promise<void> {
-  const [user] = await tx
-    .select({ onboardedAt: users.onboardedAt })
-    .from(users)
-    .where(and(eq(users.id, userId), isNull(users.deletedAt)))
-    .for('no key update');
-  if (!user?.onboardedAt)
+  const { onboardedAt } = await lockUser(tx, userId);
+  if (!onboardedAt)
     throw new ApiError(409, 'onboarding_required', `user ${userId} has not finished onboarding`);
 }
 

@@ -62,7 +62,7 @@ export const oidcRoutes = [
     body: providerSignInSchema,
     response: sessionSchema,
     errors: {
-      401: ['provider_refused'],
+      401: ['provider_refused', 'unauthenticated'],
       501: ['provider_not_configured'],
       502: ['provider_unreachable'],
     },
