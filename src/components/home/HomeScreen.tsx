@@ -75,6 +75,7 @@ export function HomeScreen(): ReactElement {
         <BudgetBar ledger={ledger} month={month} spentAmount={calendar.total} />
       </View>
       <ScrollView
+        testID="calendar-area"
         style={styles.area}
         contentContainerStyle={styles.areaContent}
         alwaysBounceVertical={false}
