@@ -13,6 +13,7 @@ export type Ledger = Schemas['Ledger'];
 export type LedgerList = Schemas['LedgerList'];
 export type Media = Schemas['Media'];
 export type Member = Schemas['Member'];
+export type MonthCount = Schemas['MonthCount'];
 export type Problem = Schemas['Problem'];
 export type Profile = Schemas['Profile'];
 export type Recurring = Schemas['Recurring'];

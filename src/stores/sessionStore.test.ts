@@ -114,6 +114,17 @@ test.each(['signOut', 'deleteAccount'] as const)(
   },
 );
 
+test('a sign-out succeeds although the caches cannot be cleared', async () => {
+  const { device } = await createSyncFixture();
+  const error = new Error('cache directory is locked');
+  jest.spyOn(device.services, 'clearCaches').mockRejectedValue(error);
+  const reportError = jest.spyOn(device.services.crashReporter, 'reportError');
+
+  await device.session.signOut();
+
+  expect(reportError).toHaveBeenCalledWith(error);
+});
+
 test('a sync that is running during a sign-out stores nothing afterwards', async () => {
   const { device, putServerExpense } = await createSyncFixture();
   putServerExpense();

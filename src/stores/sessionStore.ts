@@ -119,6 +119,7 @@ export function createSessionStore(services: DataServices, notify: Notify): Stor
     async function eraseSession({ account }: Connection): Promise<void> {
       await endSession();
       await eraseAccountData(services, account.context.userId);
+      await services.clearCaches().catch(crashReporter.reportError);
     }
 
     return {

@@ -23,7 +23,7 @@ import {
 import { findLedgerRate } from './rate-cache';
 import { listOccurrences, overlayRules, toExpense } from './rule-overlay';
 
-const EMPTY_RECORD = createEmptyRecord('');
+const EMPTY_RECORD = createEmptyRecord();
 
 /** The server's rows with the queue applied on top. A list keeps its identity until it changes. */
 export interface AccountView extends ExpenseView {

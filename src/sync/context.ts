@@ -27,6 +27,7 @@ export type DataServices = Pick<
   | 'fileTransfer'
   | 'authBrowser'
   | 'crashReporter'
+  | 'clearCaches'
 >;
 
 /** The parts of one open account. Nothing in it is shared with another account. */

@@ -6,8 +6,16 @@ import type { Expense } from '@/api/types';
 import { type AccountState, type AccountStore, getMonthKey } from './account-state';
 import { CorruptValueError, type JsonStorage } from './json-storage';
 import { readMonthIndex } from './month-index';
-import { listStoredMonths, readMonth, type RowChanges, updateMonth } from './month-shards';
+import {
+  clearShard,
+  listStoredMonths,
+  type MonthShard,
+  readShard,
+  type RowChanges,
+} from './month-shards';
 import { waitForAll } from './tasks';
+
+type UpdateShard = (month: string, shard: MonthShard, changes: RowChanges) => Promise<void>;
 
 /** The server's expenses on the device, sharded by ledger and month and loaded on demand. */
 export interface ExpenseCache {
@@ -17,11 +25,15 @@ export interface ExpenseCache {
   /** Loads the month that holds the expense, in whichever ledger. */
   loadMonthOfExpense(expenseId: string): Promise<void>;
   applyChanges(ledgerId: string, changes: RowChanges): Promise<void>;
+  /** The caller updates the index. */
+  replaceMonths(ledgerId: string, rowsByMonth: Map<string, Expense[]>): Promise<void>;
   clearLedger(ledgerId: string): Promise<void>;
 }
 
 export function createExpenseCache(storage: JsonStorage, store: AccountStore): ExpenseCache {
   const mutex = new Mutex();
+  /** Those of the loaded months, by `getMonthKey`, so that a change reads no month again. */
+  const loadedShards = new Map<string, MonthShard>();
 
   function isLoaded(ledgerId: string, month: string): boolean {
     return store.getState().months[getMonthKey(ledgerId, month)] !== undefined;
@@ -37,11 +49,10 @@ export function createExpenseCache(storage: JsonStorage, store: AccountStore): E
     await mutex.runExclusive(async () => {
       const loadedMonths: AccountState['months'] = {};
       for (const month of months.filter((candidate) => !isLoaded(ledgerId, candidate))) {
-        loadedMonths[getMonthKey(ledgerId, month)] = await readMonth(
-          storage,
-          ledgerId,
-          month,
-        ).catch(ignoreCorruption);
+        const monthKey = getMonthKey(ledgerId, month);
+        const shard = await readShard(storage, ledgerId, month).catch(ignoreCorruption);
+        if (shard) loadedShards.set(monthKey, shard);
+        loadedMonths[monthKey] = shard?.listRows() ?? null;
       }
       publishMonths(loadedMonths);
     });
@@ -58,38 +69,82 @@ export function createExpenseCache(storage: JsonStorage, store: AccountStore): E
     }
   }
 
+  /** Runs `write` and then publishes the loaded months that it changed, also after a failure. */
+  async function writeShards(
+    ledgerId: string,
+    write: (updateShard: UpdateShard) => Promise<void>,
+  ): Promise<void> {
+    const changedMonths: AccountState['months'] = {};
+    await write(async (month, shard, changes) => {
+      const monthKey = getMonthKey(ledgerId, month);
+      // After a failed write, only storage knows the chunks.
+      loadedShards.delete(monthKey);
+      await shard.applyChanges(changes);
+      if (!isLoaded(ledgerId, month)) return;
+      loadedShards.set(monthKey, shard);
+      changedMonths[monthKey] = shard.listRows();
+    }).finally(() => publishMonths(changedMonths));
+  }
+
   /** Removals, then the index, then rows: at any point a stored row is in the month indexed for it. */
   async function applyChanges(ledgerId: string, changes: RowChanges): Promise<void> {
-    const index = await readMonthIndex(storage, ledgerId, [...changes.keys()]);
-    const removalsByMonth = new Map<string, RowChanges>();
+    const shards = new Map<string, MonthShard>();
+    async function getShard(month: string): Promise<MonthShard> {
+      const shard =
+        shards.get(month) ??
+        loadedShards.get(getMonthKey(ledgerId, month)) ??
+        (await readShard(storage, ledgerId, month));
+      shards.set(month, shard);
+      return shard;
+    }
+
     const rowsByMonth = new Map<string, RowChanges>();
     for (const [id, row] of changes) {
+      if (row) addChange(rowsByMonth, getMonthOfDate(row.date), id, row);
+    }
+    // An edit within a month needs no index, which is larger than a month.
+    const relocations = new Map(changes);
+    for (const [month, rows] of rowsByMonth) {
+      for (const { id } of (await getShard(month)).listRows()) {
+        if (rows.has(id)) relocations.delete(id);
+      }
+    }
+    const index = await readMonthIndex(storage, ledgerId, [...relocations.keys()]);
+    const removalsByMonth = new Map<string, RowChanges>();
+    for (const [id, row] of relocations) {
       const oldMonth = index.getMonth(id);
       const newMonth = row && getMonthOfDate(row.date);
-      if (newMonth !== null) addChange(rowsByMonth, newMonth, id, row);
       if (oldMonth === newMonth) continue;
       if (oldMonth !== null) addChange(removalsByMonth, oldMonth, id, null);
       index.setMonth(id, newMonth);
     }
 
-    const changedMonths: AccountState['months'] = {};
-    const updateMonths = (changesByMonth: Map<string, RowChanges>): Promise<void> =>
-      waitForAll(
-        [...changesByMonth].map(async ([month, monthChanges]) => {
-          const rows = await updateMonth(storage, ledgerId, month, monthChanges);
-          if (isLoaded(ledgerId, month)) changedMonths[getMonthKey(ledgerId, month)] = rows;
-        }),
-      );
-    try {
+    await writeShards(ledgerId, async (updateShard) => {
+      const updateMonths = (changesByMonth: Map<string, RowChanges>): Promise<void> =>
+        waitForAll(
+          [...changesByMonth].map(async ([month, monthChanges]) =>
+            updateShard(month, await getShard(month), monthChanges),
+          ),
+        );
       await updateMonths(removalsByMonth);
       await index.save();
       await updateMonths(rowsByMonth);
-    } finally {
-      publishMonths(changedMonths);
-    }
+    });
+  }
+
+  function replaceMonths(ledgerId: string, rowsByMonth: Map<string, Expense[]>): Promise<void> {
+    return writeShards(ledgerId, (updateShard) =>
+      waitForAll(
+        [...rowsByMonth].map(async ([month, rows]) => {
+          const changes = new Map(rows.map((row) => [row.id, row]));
+          await updateShard(month, await clearShard(storage, ledgerId, month), changes);
+        }),
+      ),
+    );
   }
 
   async function clearLedger(ledgerId: string): Promise<void> {
+    loadedShards.clear();
     await storage.remove(storage.listKeys(`ledger/${ledgerId}/`));
     const monthKeys = Object.keys(store.getState().months).filter((key) =>
       key.startsWith(ledgerId),
@@ -102,6 +157,8 @@ export function createExpenseCache(storage: JsonStorage, store: AccountStore): E
     loadMonths,
     loadMonthOfExpense,
     applyChanges: (ledgerId, changes) => mutex.runExclusive(() => applyChanges(ledgerId, changes)),
+    replaceMonths: (ledgerId, rowsByMonth) =>
+      mutex.runExclusive(() => replaceMonths(ledgerId, rowsByMonth)),
     clearLedger: (ledgerId) => mutex.runExclusive(() => clearLedger(ledgerId)),
   };
 }

@@ -21,7 +21,7 @@ export function listPeriodMonths(
 }
 
 export function selectRange(monthRows: Expense[][], range: DateRange | null): Expense[] {
-  const rows = monthRows.flat();
+  const rows = ([] as Expense[]).concat(...monthRows);
   return range ? rows.filter(({ date }) => date >= range.from && date <= range.to) : rows;
 }
 
@@ -36,8 +36,9 @@ export function getLoadStatus(state: AccountState, query: LoadQuery): LoadStatus
   const { ledgerId, months, isWholeHistory, isOnline } = query;
   const record = state.records[ledgerId];
   const monthRows = months.map((month) => state.months[getMonthKey(ledgerId, month)]);
-  const isFirstMonthOnly = !isWholeHistory && months.every((month) => month === record?.firstMonth);
-  const isDownloaded = record !== undefined && (record.version !== null || isFirstMonthOnly);
+  const isDownloaded = record?.missingMonths.every(
+    ({ month }) => !isWholeHistory && !months.includes(month),
+  );
   if (!isDownloaded || monthRows.includes(null)) {
     return !isOnline || (state.hasSyncError && !state.isSyncing) ? 'error' : 'loading';
   }

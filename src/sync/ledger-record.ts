@@ -1,12 +1,20 @@
-import type { Budget, Category, ChangesPage, DayCover, Recurring, Settlement } from '@/api/types';
+import type {
+  Budget,
+  Category,
+  ChangesPage,
+  DayCover,
+  MonthCount,
+  Recurring,
+  Settlement,
+} from '@/api/types';
 
 /** A ledger's pull position and all its server rows but the expenses, stored under one key. */
 export interface LedgerRecord {
   cursor: string;
   /** The ledger's version at the last complete pull; null during the first download. */
   version: number | null;
-  /** The month that was fetched ahead of the first download. */
-  firstMonth: string;
+  /** The months that the first download has not stored yet, newest first. */
+  missingMonths: MonthCount[];
   categories: Category[];
   recurring: Recurring[];
   dayCovers: DayCover[];
@@ -14,11 +22,11 @@ export interface LedgerRecord {
   settlements: Settlement[];
 }
 
-export function createEmptyRecord(firstMonth: string): LedgerRecord {
+export function createEmptyRecord(): LedgerRecord {
   return {
     cursor: '',
     version: null,
-    firstMonth,
+    missingMonths: [],
     categories: [],
     recurring: [],
     dayCovers: [],

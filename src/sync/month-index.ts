@@ -1,6 +1,9 @@
 import type { JsonStorage } from './json-storage';
 import { waitForAll } from './tasks';
 
+/** The last hex digit of an id selects its bucket. */
+const BUCKET_NAMES = [...'0123456789abcdef'];
+
 /** Expense id to month. */
 type Bucket = Record<string, string>;
 
@@ -11,11 +14,11 @@ export interface MonthIndex {
   save(): Promise<void>;
 }
 
-/** The last hex digit of the id selects one of 16 buckets. */
+/** Reads the buckets of `expenseIds`, or all buckets for null. */
 export async function readMonthIndex(
   storage: JsonStorage,
   ledgerId: string,
-  expenseIds: string[],
+  expenseIds: string[] | null,
 ): Promise<MonthIndex> {
   const getBucketName = (expenseId: string): string => expenseId.slice(-1);
   const getBucketKey = (name: string): string => `ledger/${ledgerId}/index/${name}`;
@@ -23,7 +26,7 @@ export async function readMonthIndex(
   const changedNames = new Set<string>();
 
   await Promise.all(
-    [...new Set(expenseIds.map(getBucketName))].map(async (name) => {
+    [...new Set(expenseIds?.map(getBucketName) ?? BUCKET_NAMES)].map(async (name) => {
       buckets.set(name, (await storage.read<Bucket>(getBucketKey(name))) ?? {});
     }),
   );

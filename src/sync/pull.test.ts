@@ -39,7 +39,7 @@ test('a new device has the current month before the rest of the history', async 
   const currentExpense = putServerExpense();
   const newDevice = createDevice({
     fetch: (url, init) =>
-      String(url).includes('cursor=') ? Promise.reject(new TypeError('lost')) : fetch(url, init),
+      String(url).includes('from=2024') ? Promise.reject(new TypeError('lost')) : fetch(url, init),
   });
   await newDevice.signIn(EMAIL);
 
@@ -50,19 +50,29 @@ test('a new device has the current month before the rest of the history', async 
   expect(await newDevice.listExpenses()).toContainEqual(currentExpense);
 });
 
-test('a download of many pages writes a past month once', async () => {
-  const { server, createDevice, putServerExpense } = await createSyncFixture();
-  putServerExpense();
+test('a pull of many pages writes a month once', async () => {
+  const { server, device, putServerExpense } = await createSyncFixture();
   for (let count = 0; count < 30; count += 1) putServerExpense({ date: '2024-01-10' });
   server.database.pageRowCount = 4;
-  const newDevice = createDevice();
-  const setItem = jest.spyOn(newDevice.services.storage, 'setItem');
+  const setItem = jest.spyOn(device.services.storage, 'setItem');
 
-  await newDevice.signIn(EMAIL);
-  await newDevice.sync();
+  await device.sync();
 
   expect(setItem.mock.calls.filter(([key]) => key.includes('/month/2024-01/'))).toHaveLength(1);
-  expect(await newDevice.listExpenses()).toHaveLength(31);
+  expect(await device.listExpenses()).toHaveLength(30);
+});
+
+test('an edit within a month reads no index', async () => {
+  const { device, putServerExpense } = await createSyncFixture();
+  const { id } = putServerExpense();
+  await device.sync();
+  putServerExpense({ id, note: 'edited' });
+  const getItem = jest.spyOn(device.services.storage, 'getItem');
+
+  await device.sync();
+
+  expect(getItem.mock.calls.filter(([key]) => key.includes('/index/'))).toEqual([]);
+  expect(await device.listExpenses()).toMatchObject([{ id, note: 'edited' }]);
 });
 
 test('a cold start reads only the month that is shown', async () => {
@@ -132,7 +142,7 @@ test.each(['/month/', '/index/', '/record', '/ledgers', '/profile'])(
     const { id } = putServerExpense();
     await device.sync();
     await device.saveExpense();
-    putServerExpense({ id, note: 'edited' });
+    putServerExpense({ id, date: '2026-04-30', note: 'edited' });
     listStoredKeys(device, keyPart).forEach((key) => device.storedValues.set(key, '[{"id":'));
 
     await device.restart();

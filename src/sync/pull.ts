@@ -1,4 +1,4 @@
-import { getMonthOfDate, getMonthRange } from '@daytile/domain/dates';
+import { getMonthOfDate } from '@daytile/domain/dates';
 
 import { readData } from '@/api/client';
 import { hasErrorCode } from '@/api/errors';
@@ -6,18 +6,20 @@ import type { ChangesPage, Ledger, LedgerList } from '@/api/types';
 
 import type { AccountState } from './account-state';
 import type { AccountContext } from './context';
+import { downloadMonths } from './download';
 import { CorruptValueError } from './json-storage';
 import { applyPage, createEmptyRecord, type LedgerRecord, listDeletedIds } from './ledger-record';
 import type { RowChanges } from './month-shards';
 
-/** Pages are collected up to this many rows, so that a download writes each shard about once. */
+/** Pages are collected up to this many rows, so that a large import writes each shard about once. */
 const MAX_BUFFERED_ROW_COUNT = 50_000;
 
 function fetchPage(
   { api }: AccountContext,
   ledgerId: string,
-  query: { cursor: string } | { limit: number },
+  cursor?: string,
 ): Promise<ChangesPage> {
+  const query = { cursor, skipHistory: 'true' } as const;
   return readData(
     api.client.GET('/ledgers/{id}/changes', { params: { path: { id: ledgerId }, query } }),
   );
@@ -41,17 +43,15 @@ async function storePages(
   return nextRecord;
 }
 
-/** Replaces the cached rows with the current month and a first page, which has all but the expenses. */
+/** Replaces the cached rows with a first page, which has all but the expenses, and the current month. */
 async function startDownload(context: AccountContext, ledgerId: string): Promise<LedgerRecord> {
-  const month = getMonthOfDate(context.store.getState().today);
-  const query = { ledgerId, ...getMonthRange(month) };
-  const [page, { expenses }] = await Promise.all([
-    fetchPage(context, ledgerId, { limit: 1 }),
-    readData(context.api.client.GET('/expenses', { params: { query } })),
-  ]);
+  const page = await fetchPage(context, ledgerId);
+  const missingMonths = page.skippedMonths ?? [];
+  const record = { ...applyPage(createEmptyRecord(), page), version: null, missingMonths };
+  const currentMonth = getMonthOfDate(context.store.getState().today);
   await context.ledgerCache.clearRows(ledgerId);
-  const firstPage = { ...page, expenses: [...expenses, ...page.expenses] };
-  return storePages(context, ledgerId, createEmptyRecord(month), [firstPage]);
+  const firstMonths = missingMonths.filter(({ month }) => month === currentMonth);
+  return downloadMonths(context, ledgerId, record, firstMonths);
 }
 
 async function pullPages(
@@ -59,7 +59,11 @@ async function pullPages(
   ledgerId: string,
   startRecord: LedgerRecord,
 ): Promise<void> {
-  let record = startRecord;
+  const { missingMonths } = startRecord;
+  let record =
+    missingMonths.length > 0
+      ? await downloadMonths(context, ledgerId, startRecord, missingMonths)
+      : startRecord;
   let pages: ChangesPage[] = [];
   const flushPages = async (): Promise<void> => {
     if (pages.length > 0) record = await storePages(context, ledgerId, record, pages);
@@ -68,7 +72,7 @@ async function pullPages(
 
   for (;;) {
     const cursor = pages.at(-1)?.cursor ?? record.cursor;
-    const page = await fetchPage(context, ledgerId, { cursor }).catch(async (error: unknown) => {
+    const page = await fetchPage(context, ledgerId, cursor).catch(async (error: unknown) => {
       await flushPages();
       throw error;
     });

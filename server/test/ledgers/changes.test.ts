@@ -212,3 +212,34 @@ test('starts again for an unreadable cursor', async () => {
   expect(page.isReset).toBe(true);
   expect(page.categories).toHaveLength(10);
 });
+
+describe('skipHistory', () => {
+  test('counts the existing expenses by month instead of returning them', async () => {
+    const { user, ledger } = await createPersonalFixture(server);
+    for (const date of ['2026-03-01', '2026-03-31', '2026-05-15'])
+      await createExpense(user, ledger, { date });
+
+    const response = await user.get(`/ledgers/${ledger.id}/changes?skipHistory=true`).expect(200);
+
+    expect(response.body).toMatchObject({
+      expenses: [],
+      categories: { length: 10 },
+      skippedMonths: [
+        { month: '2026-05', expenseCount: 1 },
+        { month: '2026-03', expenseCount: 2 },
+      ],
+    });
+  });
+
+  test('skips nothing after a usable cursor', async () => {
+    const { user, ledger } = await createPersonalFixture(server);
+    const path = `/ledgers/${ledger.id}/changes?skipHistory=true`;
+    await createExpense(user, ledger);
+    const { cursor } = (await user.get(path).expect(200)).body as ChangesPage;
+    const expense = await createExpense(user, ledger);
+
+    const response = await user.get(path).query({ cursor }).expect(200);
+
+    expect(response.body).toHaveProperty('expenses', [expense]);
+  });
+});

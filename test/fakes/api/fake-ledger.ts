@@ -1,8 +1,13 @@
-import type { ChangesPage, Expense, Ledger } from '@/api/types';
+import { getMonthOfDate } from '@daytile/domain/dates';
+
+import type { ChangesPage, Expense, Ledger, MonthCount } from '@/api/types';
 
 import { createCategoryRows } from './rows';
 
-export type RowLists = Omit<ChangesPage, 'cursor' | 'version' | 'hasMore' | 'isReset'>;
+export type RowLists = Omit<
+  ChangesPage,
+  'cursor' | 'version' | 'hasMore' | 'isReset' | 'skippedMonths'
+>;
 type ListName = keyof RowLists;
 
 interface Change {
@@ -67,15 +72,16 @@ export class FakeLedger {
       .map(({ row }) => row) as RowLists[Name];
   }
 
-  /** Pages the expenses and tombstones; every page has all other rows that changed. */
+  /** Pages the expenses and tombstones, skipping history; every page has all other changed rows. */
   getChanges(cursor: string | undefined, limit: number): ChangesPage {
     const [epoch, cursorVersion = 0] = cursor?.split(':').map(Number) ?? [this.epoch];
     const isReset = epoch !== this.epoch;
     const changes = [...this.changesByKey.values()].filter(
       ({ version }) => isReset || version > cursorVersion,
     );
+    const skipsHistory = isReset || cursor === undefined;
     const pagedChanges = changes.filter(
-      ({ listName }) => listName === 'expenses' || listName === 'tombstones',
+      ({ listName }) => !skipsHistory && (listName === 'expenses' || listName === 'tombstones'),
     );
     const page = pagedChanges.slice(0, limit);
     const hasMore = pagedChanges.length > limit;
@@ -91,6 +97,15 @@ export class FakeLedger {
       dayCovers: this.listRows('dayCovers', changes),
       budgets: this.listRows('budgets', changes),
       settlements: this.listRows('settlements', changes),
+      skippedMonths: skipsHistory ? this.countExpensesByMonth() : undefined,
     };
+  }
+
+  private countExpensesByMonth(): MonthCount[] {
+    const months = this.listRows('expenses').map(({ date }) => getMonthOfDate(date));
+    return [...new Set(months)]
+      .sort()
+      .reverse()
+      .map((month) => ({ month, expenseCount: months.filter((other) => other === month).length }));
   }
 }

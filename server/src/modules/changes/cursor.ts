@@ -24,8 +24,9 @@ export function getEndPosition(version: number): Position {
   return { version, id: MAX_UUID };
 }
 
-export function createStartCursor(epoch: string): Cursor {
-  return { epoch, snapshotVersion: 0, ...getEndPosition(0) };
+/** Before every row of the other tables, and after the expenses and tombstones of `version`. */
+export function createStartCursor(epoch: string, version: number): Cursor {
+  return { epoch, snapshotVersion: 0, ...getEndPosition(version) };
 }
 
 export function formatCursor({ epoch, snapshotVersion, version, id }: Cursor): string {

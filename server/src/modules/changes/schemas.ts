@@ -13,11 +13,21 @@ const MAX_PAGE_ROW_COUNT = 10_000;
 export const changesQuerySchema = z.object({
   cursor: z.string().max(200).optional(),
   limit: z.coerce.number().int().min(1).max(MAX_PAGE_ROW_COUNT).default(DEFAULT_PAGE_ROW_COUNT),
+  skipHistory: z
+    .enum(['true', 'false'])
+    .optional()
+    .describe(
+      'Without a usable cursor, start after the existing expenses and list their months in skippedMonths. Read those months with listExpenses before the next page.',
+    ),
 });
 
 const tombstoneSchema = z
   .object({ entity: z.enum(TOMBSTONE_ENTITIES), id: z.uuid() })
   .meta({ id: 'Tombstone' });
+
+const monthCountSchema = z
+  .object({ month: z.string(), expenseCount: z.int() })
+  .meta({ id: 'MonthCount' });
 
 export const changesPageSchema = z
   .object({
@@ -34,8 +44,10 @@ export const changesPageSchema = z
     budgets: z.array(budgetSchema),
     settlements: z.array(settlementSchema),
     tombstones: z.array(tombstoneSchema),
+    skippedMonths: z.array(monthCountSchema).optional().describe('Newest first.'),
   })
   .meta({ id: 'ChangesPage' });
 
+export type MonthCount = z.output<typeof monthCountSchema>;
 export type ChangesQuery = z.output<typeof changesQuerySchema>;
 export type ChangesPage = z.output<typeof changesPageSchema>;

@@ -11,7 +11,7 @@ import {
   parseCursor,
   type Position,
 } from './cursor';
-import type { ChangesPage, ChangesQuery } from './schemas';
+import type { ChangesPage, ChangesQuery, MonthCount } from './schemas';
 import { readUnpagedChanges } from './unpaged-tables';
 
 type PagedTable = typeof expenses | typeof tombstones;
@@ -43,6 +43,15 @@ async function findPageEnd(
   return lastRow && nextRow && { version: Number(lastRow.version), id: lastRow.id };
 }
 
+/** Counts by date first, which the index alone answers. */
+async function countExpensesByMonth(tx: Transaction, ledgerId: string): Promise<MonthCount[]> {
+  const { rows } = await tx.execute<MonthCount>(sql`
+    select to_char(date, 'YYYY-MM') as month, sum(count)::int as "expenseCount"
+    from (select date, count(*) from ${expenses} where ledger_id = ${ledgerId} group by date) days
+    group by month order by month desc`);
+  return rows;
+}
+
 async function readPage(
   tx: Transaction,
   userId: string,
@@ -51,7 +60,8 @@ async function readPage(
 ): Promise<ChangesPage> {
   const ledger = await getMemberLedgerRow(tx, userId, ledgerId);
   const cursor = query.cursor ? parseCursor(query.cursor, ledger) : undefined;
-  const start = cursor ?? createStartCursor(ledger.epoch);
+  const skipsHistory = cursor === undefined && query.skipHistory === 'true';
+  const start = cursor ?? createStartCursor(ledger.epoch, skipsHistory ? ledger.version : 0);
   const pageEnd = await findPageEnd(tx, ledgerId, start, query.limit);
   const end = pageEnd ?? getEndPosition(ledger.version);
 
@@ -66,6 +76,7 @@ async function readPage(
       .from(tombstones)
       .where(isInRange(tombstones, ledgerId, start, end)),
     ...(await readUnpagedChanges(tx, ledgerId, start.snapshotVersion)),
+    skippedMonths: skipsHistory ? await countExpensesByMonth(tx, ledgerId) : undefined,
   };
 }
 
