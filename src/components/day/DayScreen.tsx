@@ -18,6 +18,7 @@ import { useAccess } from '@/hooks/useAccess';
 import { useActiveLedger } from '@/hooks/useActiveLedger';
 import { useCalendarMonth } from '@/hooks/useCalendarMonth';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useToday } from '@/hooks/useToday';
 import { DayExpenseRow } from './DayExpenseRow';
 import { DayHero } from './DayHero';
@@ -30,6 +31,7 @@ export function DayScreen({ date }: DayScreenProps): ReactElement {
   const { t } = useTranslation('day');
   const { formatDayTitle } = useDateFormatter();
   const { requireAccess } = useAccess();
+  const isOnline = useIsOnline();
   const today = useToday();
   const ledger = useActiveLedger();
   const { status, calendar, retry } = useCalendarMonth(ledger, getMonthOfDate(date));
@@ -40,7 +42,16 @@ export function DayScreen({ date }: DayScreenProps): ReactElement {
   }
 
   function renderContent(): ReactElement {
-    if (status === 'error' && !day) return <ErrorState message={t('loadFailed')} onRetry={retry} />;
+    if (status === 'error' && !day) {
+      return (
+        <ErrorState
+          title={t('loadFailedTitle')}
+          message={t(isOnline ? 'loadFailed' : 'loadOffline')}
+          isOffline={!isOnline}
+          onRetry={retry}
+        />
+      );
+    }
     if (status === 'loading') {
       return (
         <YStack gap="$3.5" paddingHorizontal="$page" paddingTop="$1">

@@ -11,7 +11,9 @@ export const day = {
   emptyTitle: 'Nothing recorded',
   emptyMessage: 'A photo of a coffee, a receipt or a shopping bag is all it takes.',
   emptyAction: 'Record an expense',
-  loadFailed: 'This day’s expenses couldn’t be loaded.',
+  loadFailedTitle: 'This day couldn’t be loaded',
+  loadFailed: 'The server didn’t answer. Try again in a moment.',
+  loadOffline: 'It isn’t on this phone yet. Go online to download it.',
   viewer: {
     photo: 'Photo of {{name}}',
     video: 'Video of {{name}}',

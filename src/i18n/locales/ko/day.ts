@@ -14,7 +14,9 @@ export const day: Translation<typeof english> = {
   emptyTitle: '아직 기록이 없어요',
   emptyMessage: '커피, 영수증, 쇼핑백 사진 한 장이면 충분해요.',
   emptyAction: '지출 기록하기',
-  loadFailed: '이 날의 지출을 불러오지 못했어요.',
+  loadFailedTitle: '이 날의 지출을 불러오지 못했어요',
+  loadFailed: '서버가 응답하지 않아요. 잠시 후 다시 시도해 주세요.',
+  loadOffline: '아직 이 휴대폰에 없는 기록이에요. 인터넷에 연결해 주세요.',
   viewer: {
     photo: '{{name}} 사진',
     video: '{{name}} 동영상',
