@@ -5,12 +5,13 @@ import { startHttpServer } from './http/server';
 import { runJobsUntilShutdown } from './jobs/runner';
 import { createLogger } from './logger';
 import { OIDC_ENDPOINTS } from './modules/auth/oidc/endpoints';
-import { runProgram, waitForTerminationSignal } from './process';
+import { exitOnUncaughtError, runProgram, waitForTerminationSignal } from './process';
 import { openRuntime } from './runtime';
 
 await runProgram(async () => {
   const config = loadConfig(process.env);
   const logger = createLogger(config.logLevel);
+  exitOnUncaughtError(logger);
   const runtime = await openRuntime({
     config,
     logger,

@@ -1,3 +1,4 @@
+import type { Logger } from 'pino';
 import { isTransientDatabaseError } from './db/errors';
 import { describeError } from './logger';
 
@@ -10,6 +11,14 @@ export async function runProgram(program: () => Promise<void>): Promise<void> {
     console.error(prefix + describeError(error).message);
     process.exit(1);
   }
+}
+
+/** Node's own report prints every property of the error, SQL parameters included. */
+export function exitOnUncaughtError(logger: Logger): void {
+  process.on('uncaughtException', (error) => {
+    logger.fatal({ err: error }, 'uncaught error');
+    process.exit(1);
+  });
 }
 
 /** The listeners stay, because npm and the terminal can each deliver the same Ctrl-C. */

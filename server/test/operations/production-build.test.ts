@@ -17,7 +17,7 @@ const server = await startProductionServer(mainPath, environment);
 afterAll(() => server.stop());
 
 function runNode(scriptArguments: string[], env: NodeJS.ProcessEnv): Promise<{ stdout: string }> {
-  return promisify(execFile)(process.execPath, scriptArguments, { env });
+  return promisify(execFile)(process.execPath, scriptArguments, { env, cwd: directory });
 }
 
 test('the build bundles src/ and the domain package only', () => {
@@ -68,4 +68,24 @@ test('the production server refuses to start with a weak TOKEN_SECRET', async ()
     code: 1,
     stderr: expect.stringMatching(/^TOKEN_SECRET/),
   });
+});
+
+test('an uncaught error ends the server without printing its SQL parameters', async () => {
+  const script = `
+    import { DrizzleQueryError } from 'drizzle-orm';
+    setInterval(() => {
+      if (process.listenerCount('SIGTERM') === 0) return;
+      Promise.reject(new DrizzleQueryError('insert', ['private note'], new Error('query failed')));
+    }, 50);
+    await import(${JSON.stringify(mainPath)});`;
+
+  const run = runNode(['--input-type=module', '--eval', script], { ...environment, PORT: '0' });
+
+  await expect(run).rejects.toMatchObject({
+    code: 1,
+    stdout: expect.stringContaining('query failed'),
+  });
+  await expect(run).rejects.toSatisfy(
+    ({ stdout, stderr }) => !`${stdout}${stderr}`.includes('private'),
+  );
 });
