@@ -17,7 +17,13 @@ export function ExpenseLoadState({ status, onRetry }: ExpenseLoadStateProps): Re
   if (status === 'loading') return <ListSkeleton rowCount={3} />;
   return (
     <Card>
-      <ErrorState isCompact isOffline={!isOnline} message={t('loadError')} onRetry={onRetry} />
+      <ErrorState
+        isCompact
+        isOffline={!isOnline}
+        title={t('loadErrorTitle')}
+        message={t('loadError')}
+        onRetry={onRetry}
+      />
     </Card>
   );
 }

@@ -34,6 +34,7 @@ export const analytics = {
     clear: 'Paid by {{name}}. Clear filter',
   },
   expenses: 'Expenses',
+  loadErrorTitle: 'Not downloaded yet',
   loadError: 'These expenses aren’t on this phone yet. Check your connection and try again.',
   empty: {
     title: 'No spending in this period',

@@ -33,7 +33,8 @@ export const analytics: Translation<typeof english> = {
     clear: '{{name}} 결제. 필터 지우기',
   },
   expenses: '지출 내역',
-  loadError: '아직 이 휴대폰에 내려받지 못한 지출이에요. 연결을 확인하고 다시 시도해 주세요.',
+  loadErrorTitle: '아직 내려받지 못했어요',
+  loadError: '연결을 확인하고 다시 시도해 주세요.',
   empty: {
     title: '이 기간에는 지출이 없어요',
     message: '+를 눌러 지출을 기록하거나 다른 기간을 살펴보세요.',
