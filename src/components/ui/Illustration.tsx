@@ -64,13 +64,6 @@ const DRAWINGS = {
       <Circle cx={52} cy={54} r={9} fill={colors.gold} />
     </>
   ),
-  camera: (colors) => (
-    <>
-      <Rect x={24} y={14} width={24} height={16} rx={6} fill={colors.tint2} />
-      <Rect x={10} y={21} width={52} height={36} rx={10} fill={colors.accent} />
-      <Circle cx={36} cy={39} r={9} fill={colors.gold} stroke={colors.card} strokeWidth={4} />
-    </>
-  ),
   lock: (colors) => (
     <>
       <Path d="M25 33v-8a11 11 0 0 1 22 0v8" stroke={colors.tint2} strokeWidth={6} />

@@ -1,7 +1,6 @@
 export const common = {
   appName: 'Daytile',
   actions: {
-    add: 'Add',
     back: 'Back',
     cancel: 'Cancel',
     clear: 'Clear',

@@ -4,7 +4,6 @@ import type { common as english } from '../en/common';
 export const common: Translation<typeof english> = {
   appName: 'Daytile',
   actions: {
-    add: '추가',
     back: '뒤로',
     cancel: '취소',
     clear: '지우기',
