@@ -1,4 +1,5 @@
 import { v5 as createNameBasedUuid } from 'uuid';
+import type { CurrencyCode } from './currencies';
 import { addDaysToDate, addMonthsToDate } from './dates';
 import { MAX_EXPENSE_DATE } from './limits';
 
@@ -88,4 +89,35 @@ export function getLastGeneratedDateOnResume(
 /** Every device and the server derive the same id, so an occurrence is stored once. */
 export function getOccurrenceId(ruleId: string, dueDate: string): string {
   return createNameBasedUuid(dueDate, ruleId);
+}
+
+/** The fields that an occurrence takes unchanged from its rule. */
+interface InheritedFields {
+  ledgerId: string;
+  authorId: string;
+  payerId: string;
+  categoryId: string;
+  amount: string;
+  currency: CurrencyCode;
+  isFixed: boolean;
+}
+
+export function getOccurrenceFields(
+  rule: InheritedFields & { id: string; name: string },
+  date: string,
+): InheritedFields & { id: string; recurringId: string; date: string; note: string } {
+  const { ledgerId, authorId, payerId, categoryId, amount, currency, isFixed } = rule;
+  return {
+    id: getOccurrenceId(rule.id, date),
+    recurringId: rule.id,
+    date,
+    note: rule.name,
+    ledgerId,
+    authorId,
+    payerId,
+    categoryId,
+    amount,
+    currency,
+    isFixed,
+  };
 }
