@@ -33,8 +33,10 @@ async function listAccessibilityViolations(page: Page): Promise<string[]> {
 export async function takeScreenshot(page: Page, name: string): Promise<void> {
   const variant = test.info().project.name.replace('screenshots-', '');
   await page.waitForTimeout(ANIMATION_SETTLE_MS);
-  await page.evaluate(() => [...document.images].forEach((image) => (image.loading = 'eager')));
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  await page.waitForFunction(() => {
+    for (const image of document.images) image.loading = 'eager';
+    return [...document.images].every((image) => image.complete);
+  });
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variant, `${name}.png`) });
   expect.soft(await listAccessibilityViolations(page), `accessibility of ${name}`).toEqual([]);
 }
