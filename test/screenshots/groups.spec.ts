@@ -1,6 +1,8 @@
+import { openEntryWithoutMedia, pressSave, typeAmount } from '../support/entry';
 import { expect, test } from '../support/fixtures';
-import { SEED_USERS } from '../support/navigation';
+import { SEED_USERS, switchLedger } from '../support/navigation';
 import { takeScreenshot } from '../support/screenshots';
+import { createGroup, readBody } from '../support/test-user';
 
 test('group of its owner', async ({ page, t, signIn }) => {
   const pressButton = (name: string) => page.getByRole('button', { name }).last().click();
@@ -52,4 +54,55 @@ test('creating and joining a group', async ({ page, t, createUser, signIn }) => 
   await pressButton('groups:create.submit');
   await expect(page.getByTestId('invite-code')).toBeVisible();
   await takeScreenshot(page, 'group-created');
+});
+
+test('group of a member, offline', async ({ page, context, t, signIn }) => {
+  await signIn(page, SEED_USERS.member);
+  await page.getByRole('tab', { name: t('tabs.profile') }).click();
+  await page.getByRole('button', { name: t('groups:title') }).click();
+  await page.getByRole('button', { name: /^Our home/ }).click();
+  await expect(page.getByText(t('groups:settleUp.tapToRecord'))).toBeVisible();
+  await context.setOffline(true);
+  await takeScreenshot(page, 'group-member-offline');
+
+  await page.getByRole('button', { name: t('groups:leave.action') }).click();
+  await takeScreenshot(page, 'group-leave');
+});
+
+test('locked joining', async ({ page, t, createUser, signIn }) => {
+  const user = await createUser();
+  for (const code of ['000001', '000002', '000003', '000004'])
+    await user.api.POST('/groups/join', { body: { code } });
+  await signIn(page, user);
+  await page.goto('/groups/join?code=000005');
+  await page.getByRole('button', { name: t('groups:join.submit') }).click();
+  await takeScreenshot(page, 'group-join-locked');
+});
+
+test('entry of a removed member', async ({ page, context, t, createUser, signIn }) => {
+  const [owner, member] = [await createUser(), await createUser({ displayName: 'Joon' })];
+  const group = await createGroup(owner, [member]);
+  await signIn(page, member);
+  await switchLedger(page, group.name);
+  await expect(page.getByText(t('home:firstExpenseHint'))).toBeVisible();
+  await context.setOffline(true);
+  await openEntryWithoutMedia(page);
+  await page.getByRole('radio', { name: /^(Café|카페)$/ }).click();
+  await typeAmount(page, '4500');
+  await pressSave(page);
+  const path = { id: group.id, userId: member.profile.id };
+  await readBody(owner.api.DELETE('/ledgers/{id}/members/{userId}', { params: { path } }));
+  await context.setOffline(false);
+  await expect(
+    page.getByRole('button', { name: t('ledger.switch', { name: t('ledger.personal') }) }),
+  ).toBeVisible();
+  await takeScreenshot(page, 'home-removed-from-group');
+  await expect(page.getByText(t('notices.creation-failed'))).toBeHidden();
+  await takeScreenshot(page, 'home-failed-changes');
+
+  await page.getByRole('tab', { name: t('tabs.profile') }).click();
+  await page.getByRole('button', { name: `${t('sync:failed.title')}, 1` }).click();
+  await takeScreenshot(page, 'failed-changes');
+  await page.getByRole('button', { name: t('sync:failed.saveToPersonal') }).click();
+  await takeScreenshot(page, 'failed-changes-empty');
 });
