@@ -4,7 +4,7 @@ import { ko } from './locales/ko';
 
 function listPlaceholders(resource: object | string, path: string): string[] {
   if (typeof resource === 'string') {
-    return [...new Set(resource.match(/{{\w+}}/g))].map((placeholder) => `${path} ${placeholder}`);
+    return [...new Set(resource.match(/{{\w+/g))].map((placeholder) => `${path} ${placeholder}`);
   }
   return Object.entries(resource).flatMap(([key, child]) =>
     listPlaceholders(child, `${path}.${key}`),

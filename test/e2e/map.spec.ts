@@ -149,6 +149,6 @@ test('lists the located expenses when the device has no map', async ({
 
   await openMap(page);
 
-  await expect(page.getByText('The map isn’t available on this device')).toBeVisible();
+  await expect(page.getByText('The map isn’t available on this phone')).toBeVisible();
   await expect(page.getByRole('button', { name: /₩4,500, / })).toHaveText([/City Hall/]);
 });

@@ -90,7 +90,7 @@ test('returns to the referral field when its code is unknown', async ({ page }) 
   await finishOnboarding(page);
 
   await expect(page.getByText('We couldn’t find that referral code')).toBeVisible();
-  await expect(page.getByRole('textbox', { name: 'Friend’s code' })).toHaveValue('ZZZZ9999');
+  await expect(page.getByRole('textbox', { name: 'Referral code' })).toHaveValue('ZZZZ9999');
 });
 
 for (const providerName of ['Kakao', 'Google', 'Apple']) {

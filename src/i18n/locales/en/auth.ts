@@ -44,7 +44,7 @@ export const auth = {
     nameHint: 'People in your groups see this name.',
     currency: 'Currency',
     currencyHint: 'Your totals use this currency. You can still record expenses in any other.',
-    referralCode: 'Friend’s code (optional)',
+    referralCode: 'Referral code (optional)',
     finish: 'Open my calendar',
   },
   permissions: {

@@ -35,7 +35,7 @@ export const errors = {
   purchases_unavailable: 'Purchases aren’t available right now.',
 
   ledger_not_found: 'You’re no longer in this group.',
-  ledger_limit: 'You’re in as many groups as possible. Leave one first.',
+  ledger_limit: 'You can’t be in any more groups. Leave one first.',
   not_a_group: 'This only works for groups.',
   invite_code_unknown: 'No group has this code. Check it and try again.',
   invite_code_expired: 'Code expired — ask for a new one',
@@ -60,7 +60,7 @@ export const errors = {
   end_before_start: 'The end date can’t be before the start date.',
   author_departed: 'The person who set this up has left the group. Create a new one instead.',
 
-  media_forbidden: 'This photo or video belongs to another entry.',
+  media_forbidden: 'This photo or video belongs to another expense.',
   media_not_found: 'This photo or video is no longer available.',
   media_poster_missing: 'This video has no preview. Choose it again.',
   media_unreadable: 'This file can’t be read. Choose another one.',

@@ -9,10 +9,10 @@ export const map = {
   cluster: '{{count}} expenses in this area',
   spot: '{{count}} expenses here',
   fitAll: 'Show all pins',
-  unavailable: 'The map isn’t available on this device, so your places are listed instead.',
+  unavailable: 'The map isn’t available on this phone, so these expenses are listed instead.',
   empty: {
     title: 'No locations yet',
-    message: 'Record a photo that has a location and it appears here by itself.',
+    message: 'Record a photo that has a location and it appears here automatically.',
     periodMessage: 'No expense in {{period}} has a location.',
     showAllTime: 'Show all time',
     addExpense: 'Record an expense',

@@ -12,7 +12,7 @@ export const plan = {
   details: {
     monthly: 'Paid until {{date}}.',
     lifetime: 'Everything is yours for good. Thank you!',
-    expired: 'Since {{date}}. You can still view, edit and export everything.',
+    expired: 'Ended on {{date}}. You can still view, edit and export everything.',
   },
   choosePlan: 'Choose a plan',
   periods: {
@@ -42,7 +42,7 @@ export const plan = {
     endedMessage: 'This offer ended on {{date}}.',
     count: '{{stampCount}} of {{maxCount}} stamps',
     earned: 'You’ve earned {{percent}}% off Lifetime',
-    yourCode: 'Your code',
+    yourCode: 'Your referral code',
     copy: 'Copy your code',
     share: 'Share your code',
     shareText:

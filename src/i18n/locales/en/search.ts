@@ -16,14 +16,14 @@ export const search = {
     media: 'Media',
   },
   periods: {
-    all: 'Any time',
+    all: 'All time',
     thisWeek: 'This week',
     thisMonth: 'This month',
     lastMonth: 'Last month',
     thisYear: 'This year',
     lastYear: 'Last year',
     from: 'From',
-    to: 'Until',
+    to: 'To',
   },
   mediaTypes: { photo: 'With a photo', video: 'With a video', none: 'No photo or video' },
   empty: {

@@ -32,7 +32,7 @@ export const settings = {
   reminders: {
     title: 'Notifications',
     daily: 'Daily reminder',
-    dailyHint: 'Skipped on days with an entry',
+    dailyHint: 'Skipped on days with an expense',
     time: 'Reminder time',
     trial: 'Trial reminder',
     trialHint: 'One day before it ends',

@@ -47,11 +47,11 @@ export const auth: Translation<typeof english> = {
     nameHint: '그룹 멤버에게 이 이름으로 보여요.',
     currency: '통화',
     currencyHint: '합계는 이 통화로 계산해요. 다른 통화로 쓴 돈도 기록할 수 있어요.',
-    referralCode: '친구 추천 코드 (선택)',
+    referralCode: '추천 코드 (선택)',
     finish: '내 달력 열기',
   },
   permissions: {
-    title: '찍을 준비를 해요',
+    title: '찍을 준비를 해 볼까요?',
     message: '꼭 필요한 권한만 요청해요.',
     footnote: '모두 선택 사항이고, 나중에 휴대폰 설정에서 바꿀 수 있어요.',
     allow: '허용',

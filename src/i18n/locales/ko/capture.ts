@@ -2,7 +2,7 @@ import type { Translation } from '../../translation';
 import type { capture as english } from '../en/capture';
 
 export const capture: Translation<typeof english> = {
-  modes: { label: '카메라 모드', photo: '사진', video: '영상' },
+  modes: { label: '카메라 모드', photo: '사진', video: '동영상' },
   takePhoto: '사진 찍기',
   startRecording: '녹화 시작',
   stopRecording: '녹화 끝내기',
@@ -37,16 +37,16 @@ export const capture: Translation<typeof english> = {
   },
   notNow: '나중에',
   errors: {
-    unreadable: '파일을 열 수 없어요. 다른 사진이나 영상을 골라 주세요.',
+    unreadable: '파일을 열 수 없어요. 다른 사진이나 동영상을 골라 주세요.',
     videoTooLong:
-      '영상은 {{seconds}}초까지 올릴 수 있어요. 길이를 줄이거나 다른 영상을 골라 주세요.',
+      '동영상은 {{seconds}}초까지 올릴 수 있어요. 길이를 줄이거나 다른 동영상을 골라 주세요.',
     captureFailed: '저장하지 못했어요. 저장 공간을 확인하고 다시 시도해 주세요.',
   },
   skipped: {
     unreadable_one: '열 수 없는 파일 {{count}}개는 뺐어요.',
     unreadable_other: '열 수 없는 파일 {{count}}개는 뺐어요.',
-    videoTooLong_one: '{{seconds}}초가 넘는 영상 {{count}}개는 뺐어요.',
-    videoTooLong_other: '{{seconds}}초가 넘는 영상 {{count}}개는 뺐어요.',
+    videoTooLong_one: '{{seconds}}초가 넘는 동영상 {{count}}개는 뺐어요.',
+    videoTooLong_other: '{{seconds}}초가 넘는 동영상 {{count}}개는 뺐어요.',
     overLimit: '처음 {{maxCount}}개만 추가했어요.',
   },
 };

@@ -13,7 +13,7 @@ export const categories: Translation<typeof english> = {
   name: '이름',
   nameTaken: '같은 이름의 카테고리가 있어요',
   fixed: '고정 지출',
-  fixedHint: '새 지출이 고정 지출로 시작해요.',
+  fixedHint: '새 지출을 고정 지출로 기록해요.',
   color: '색상',
   icon: '아이콘',
   missing: {

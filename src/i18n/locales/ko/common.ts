@@ -57,7 +57,7 @@ export const common: Translation<typeof english> = {
     uploadFailed: '업로드 실패',
     retryUpload: '다시 업로드',
     ratePending: '환율 대기',
-    recurring: '정기 지출',
+    recurring: '반복 지출',
     deleted: '지출을 삭제했어요',
     undoExpired: '되돌릴 수 있는 시간이 지났어요',
     coverChanged: '대표 사진을 바꿨어요',
@@ -67,8 +67,8 @@ export const common: Translation<typeof english> = {
     'creation-failed': '추가한 항목을 동기화하지 못했어요.',
     'removed-from-group': '이제 {{name}} 그룹의 멤버가 아니에요.',
     'group-deleted': '그룹장이 {{name}} 그룹을 삭제했어요.',
-    'storage-failed': '휴대폰에 저장하지 못했어요. 저장 공간을 비우고 다시 시도해 주세요.',
-    'session-expired': '로그아웃되었어요. 다시 로그인해 주세요.',
+    'storage-failed': '휴대폰에 저장하지 못했어요. 저장 공간을 확보하고 다시 시도해 주세요.',
+    'session-expired': '로그아웃됐어요. 다시 로그인해 주세요.',
   },
   validation: {
     required: '내용을 입력해 주세요',
@@ -79,7 +79,7 @@ export const common: Translation<typeof english> = {
   },
   notFound: {
     title: '페이지를 찾을 수 없어요',
-    message: '오래되었거나 잘못된 링크일 수 있어요.',
+    message: '오래됐거나 잘못된 링크일 수 있어요.',
     action: '처음으로 가기',
   },
 };

@@ -5,7 +5,7 @@ export const errors: Translation<typeof english> = {
   unknown: '문제가 생겼어요. 다시 시도해 주세요.',
   network_unreachable: '연결할 수 없어요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
   unexpected_response: '서버 응답이 올바르지 않아요. 잠시 후 다시 시도해 주세요.',
-  download_failed: '다운로드하지 못했어요. 인터넷 연결과 저장 공간을 확인하고 다시 시도해 주세요.',
+  download_failed: '내려받지 못했어요. 인터넷 연결과 저장 공간을 확인하고 다시 시도해 주세요.',
   storage_write_failed: '휴대폰에 저장하지 못했어요. 저장 공간을 확보하고 다시 시도해 주세요.',
   signed_out: '로그아웃됐어요. 다시 로그인해 주세요.',
 
@@ -29,7 +29,7 @@ export const errors: Translation<typeof english> = {
   onboarding_required: '먼저 프로필 설정을 마쳐 주세요.',
   unknown_referral_code: '추천 코드를 찾을 수 없어요. 다시 확인하거나 비워 두세요.',
 
-  access_expired: '이용 기간이 끝났어요. 계속 기록하려면 플랜을 선택해 주세요.',
+  access_expired: '이용 기간이 끝났어요. 계속 기록하려면 이용권을 골라 주세요.',
   invalid_receipt: '구매를 확인하지 못했어요. 구매 복원을 시도해 주세요.',
   purchase_already_claimed: '다른 계정에 연결된 구매예요.',
   purchases_unavailable: '지금은 구매할 수 없어요.',
@@ -37,7 +37,7 @@ export const errors: Translation<typeof english> = {
   ledger_not_found: '더 이상 이 그룹의 멤버가 아니에요.',
   ledger_limit: '참여할 수 있는 그룹 수를 다 채웠어요. 먼저 다른 그룹에서 나가 주세요.',
   not_a_group: '그룹에서만 할 수 있어요.',
-  invite_code_unknown: '이 코드의 그룹이 없어요. 코드를 다시 확인해 주세요.',
+  invite_code_unknown: '코드에 맞는 그룹이 없어요. 코드를 다시 확인해 주세요.',
   invite_code_expired: '코드가 만료됐어요. 새 코드를 요청해 주세요.',
   join_locked: '코드를 여러 번 틀려서 15분 동안 참여할 수 없어요.',
   group_full: '그룹이 가득 찼어요. 최대 10명까지 함께할 수 있어요.',
@@ -60,9 +60,9 @@ export const errors: Translation<typeof english> = {
   end_before_start: '종료일은 시작일보다 빠를 수 없어요.',
   author_departed: '등록한 멤버가 그룹을 떠났어요. 새로 만들어 주세요.',
 
-  media_forbidden: '다른 기록에 연결된 사진이나 동영상이에요.',
+  media_forbidden: '다른 지출에 연결된 사진이나 동영상이에요.',
   media_not_found: '더 이상 볼 수 없는 사진이나 동영상이에요.',
-  media_poster_missing: '동영상의 미리보기가 없어요. 다시 선택해 주세요.',
+  media_poster_missing: '동영상의 미리보기가 없어요. 다시 골라 주세요.',
   media_unreadable: '읽을 수 없는 파일이에요. 다른 파일을 골라 주세요.',
   media_type_unsupported: '지원하지 않는 파일 형식이에요. 사진이나 동영상을 골라 주세요.',
   media_size_limit: '파일이 너무 커요. 100MB까지 올릴 수 있어요.',
@@ -79,7 +79,7 @@ export const errors: Translation<typeof english> = {
   import_encoding: '파일의 글자를 읽을 수 없어요. ‘CSV UTF-8’로 저장한 뒤 다시 시도해 주세요.',
   import_csv_syntax: '닫히지 않은 따옴표가 있어요. 스프레드시트 앱에서 열어 다시 저장해 주세요.',
   import_unreadable: '엑셀 파일이 손상됐어요. 다시 저장하거나 CSV로 내보내 주세요.',
-  import_not_found: '이미 취소된 가져오기예요.',
+  import_not_found: '이미 되돌린 가져오기예요.',
   import_empty: '가져올 행이 없는 파일이에요.',
   import_ambiguous: '먼저 파일에 대한 질문에 답해 주세요.',
 };

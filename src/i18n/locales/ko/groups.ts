@@ -14,7 +14,7 @@ export const groups: Translation<typeof english> = {
   previousMonth: '이전 달',
   nextMonth: '다음 달',
   offline: '오프라인이에요. 그룹과 멤버를 바꾸려면 인터넷 연결이 필요해요.',
-  loadFailed: '이 달의 지출을 불러오지 못했어요.',
+  loadFailed: '이달의 지출을 불러오지 못했어요.',
   create: {
     message: '최대 9명을 초대할 수 있는 코드를 드려요.',
     namePlaceholder: '우리 집',
@@ -50,33 +50,33 @@ export const groups: Translation<typeof english> = {
   },
   settleUp: {
     title: '{{month}} 정산',
-    footnote: '그 달의 멤버 {{count}}명이 똑같이 나눠요.',
+    footnote: '그달의 멤버 {{count}}명이 똑같이 나눠요.',
     even: '정산할 금액이 없어요',
     pays: '{{from}} → {{to}}',
     paid: '{{from}} → {{to}} 완료',
     tapToRecord: '보냈다면 눌러 주세요',
     recordTitle: '정산 완료로 표시할까요?',
     recordMessage:
-      '{{from}}님이 {{to}}님에게 보낸 금액({{amount}})을 기록해요. 나중에 지출이 바뀌면 차액만 보여요.',
+      '{{from}} 님이 {{to}} 님에게 보낸 금액({{amount}})을 기록해요. 나중에 지출이 바뀌면 차액만 보여요.',
     record: '완료로 표시',
     deleteTitle: '정산 기록을 지울까요?',
-    deleteMessage: '{{from}}님이 {{to}}님에게 보낸 금액({{amount}})이 다시 미정산으로 바뀌어요.',
+    deleteMessage: '{{from}} 님이 {{to}} 님에게 보낸 금액({{amount}})이 다시 미정산으로 바뀌어요.',
     delete: '기록 지우기',
   },
   transfer: {
     action: '그룹장 넘기기',
     footnote: '그룹에서 나가려면 먼저 그룹장을 넘겨 주세요.',
     choose: '새 그룹장 고르기',
-    title: '{{name}}님에게 그룹장을 넘길까요?',
+    title: '{{name}} 님에게 그룹장을 넘길까요?',
     message:
-      '앞으로 {{name}}님이 초대 코드, 멤버, 예산을 관리해요. 나는 멤버로 남아 내 지출만 고칠 수 있어요.',
+      '앞으로 {{name}} 님이 초대 코드, 멤버, 예산을 관리해요. 나는 멤버로 남아 내 지출만 고칠 수 있어요.',
     confirm: '넘기기',
   },
   remove: {
     action: '그룹에서 내보내기',
-    title: '{{name}}님을 내보낼까요?',
+    title: '{{name}} 님을 내보낼까요?',
     message:
-      '{{name}}님은 바로 그룹을 볼 수 없게 돼요. 지난 지출은 남고, 반복 지출은 멈추고, 초대 코드는 바뀌어요.',
+      '{{name}} 님은 바로 그룹을 볼 수 없게 돼요. 지난 지출은 남고, 반복 지출은 멈추고, 초대 코드는 바뀌어요.',
     confirm: '내보내기',
   },
   leave: {
@@ -89,7 +89,7 @@ export const groups: Translation<typeof english> = {
   delete: {
     action: '그룹 삭제',
     title: '‘{{name}}’ 그룹을 삭제할까요?',
-    message: '멤버({{names}}) 모두에게서 {{expenses}} 및 사진이 지워져요. 되돌릴 수 없어요.',
+    message: '{{expenses}}과 사진이 멤버({{names}}) 모두에게서 지워져요. 되돌릴 수 없어요.',
     allExpenses: '모든 지출',
     transferInstead: '대신 그룹장 넘기기',
     confirm: '모두에게서 삭제',

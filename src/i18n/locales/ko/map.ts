@@ -12,7 +12,7 @@ export const map: Translation<typeof english> = {
   cluster: '이 근처 지출 {{count}}건',
   spot: '이곳의 지출 {{count}}건',
   fitAll: '모든 핀 보기',
-  unavailable: '이 기기에서는 지도를 쓸 수 없어 목록으로 보여 드려요.',
+  unavailable: '이 휴대폰에서는 지도를 쓸 수 없어 목록으로 보여 드려요.',
   empty: {
     title: '아직 위치가 없어요',
     message: '위치 정보가 있는 사진을 기록하면 자동으로 여기에 표시돼요.',

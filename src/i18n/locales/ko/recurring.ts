@@ -51,13 +51,13 @@ export const recurring: Translation<typeof english> = {
   resume: '다시 시작',
   pausedToast: '{{name}} 기록을 멈췄어요',
   resumedToast: '{{name}} 기록을 다시 시작했어요',
-  discard: { title: '작성한 내용을 버릴까요?', message: '입력한 내용은 저장되지 않아요.' },
+  discard: { title: '변경 내용을 버릴까요?', message: '입력한 내용은 저장되지 않아요.' },
   deletion: {
     title: '‘{{name}}’ 반복 지출을 삭제할까요?',
     message: '더 이상 반복되지 않아요. 이미 기록된 지출은 그대로 남아요.',
   },
   notFound: {
-    title: '없는 반복 지출이에요',
+    title: '반복 지출을 찾을 수 없어요',
     message: '다른 휴대폰에서 삭제됐을 수 있어요.',
     action: '돌아가기',
   },

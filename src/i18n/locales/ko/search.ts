@@ -9,7 +9,7 @@ export const search: Translation<typeof english> = {
   showGrid: '사진으로 보기',
   showList: '목록으로 보기',
   stillLoading: '불러오는 중',
-  incomplete: '아직 받지 못한 기록이 있어요. 인터넷에 연결하면 모두 검색할 수 있어요.',
+  incomplete: '아직 내려받지 못한 기록이 있어요. 인터넷에 연결하면 모두 검색할 수 있어요.',
   filters: {
     any: '전체',
     period: '기간',
@@ -28,7 +28,7 @@ export const search: Translation<typeof english> = {
     from: '시작일',
     to: '종료일',
   },
-  mediaTypes: { photo: '사진 있음', video: '영상 있음', none: '첨부 없음' },
+  mediaTypes: { photo: '사진 있음', video: '동영상 있음', none: '첨부 없음' },
   empty: {
     title: '아직 검색할 지출이 없어요',
     message: '지출을 기록하면 메모, 장소, 카테고리, 금액으로 찾을 수 있어요.',
