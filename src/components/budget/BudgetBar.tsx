@@ -16,7 +16,8 @@ import { BudgetProgress } from './BudgetProgress';
 export interface BudgetBarProps {
   ledger: Ledger;
   month: string;
-  spentAmount: string;
+  /** Null while the month's expenses are not loaded. */
+  spentAmount: string | null;
 }
 
 /** What is left of the month's budget; nothing when the month has none. */
@@ -29,17 +30,23 @@ export function BudgetBar({ ledger, month, spentAmount }: BudgetBarProps): React
 
   const usage = getBudgetUsage(
     toMinorUnits(amount, ledger.currency),
-    toMinorUnits(spentAmount, ledger.currency),
+    toMinorUnits(spentAmount ?? '0', ledger.currency),
   );
   const limit = formatMinorUnits(usage.limit);
-  const allowance = getDailyAllowance(usage.remaining, month, today);
-  const [caption, detail] =
-    usage.overspent > 0n
-      ? [t('limit', { limit }), t('over', { amount: formatMinorUnits(usage.overspent) })]
-      : [
-          t('leftOf', { remaining: formatMinorUnits(usage.remaining), limit }),
-          allowance === null ? null : t('perDay', { amount: formatMinorUnits(allowance) }),
-        ];
+
+  function getTexts(): [caption: string, detail: string | null] {
+    if (spentAmount === null) return [t('limit', { limit }), null];
+    if (usage.overspent > 0n) {
+      return [t('limit', { limit }), t('over', { amount: formatMinorUnits(usage.overspent) })];
+    }
+    const allowance = getDailyAllowance(usage.remaining, month, today);
+    return [
+      t('leftOf', { remaining: formatMinorUnits(usage.remaining), limit }),
+      allowance === null ? null : t('perDay', { amount: formatMinorUnits(allowance) }),
+    ];
+  }
+
+  const [caption, detail] = getTexts();
 
   return (
     <Touchable
