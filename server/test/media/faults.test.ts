@@ -131,3 +131,12 @@ test("refuses the upload that would take a user's media past the quota", async (
 
   expect(responses.map(describeResponse)).toEqual(['201', '413 media_quota_exceeded']);
 });
+
+test('stores only one of several concurrent uploads when the quota has room for one', async () => {
+  const user = await createTestUser(server);
+  const sixKilobytePhoto = await createImage(1000, 1000).jpeg().toBuffer();
+
+  const responses = await Promise.all([1, 2, 3, 4].map(() => postMedia(user, sixKilobytePhoto)));
+
+  expect(responses.map(({ status }) => status).sort()).toEqual([201, 413, 413, 413]);
+});

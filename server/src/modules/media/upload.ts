@@ -1,10 +1,11 @@
 import { getMediaKeys } from '@daytile/domain/media-keys';
-import { and, eq, sum } from 'drizzle-orm';
+import { and, eq, isNull, sum } from 'drizzle-orm';
 import type { Transaction } from '../../db/client';
 import { expenses } from '../../db/schema/expenses';
 import { media } from '../../db/schema/media';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
+import { lockUser } from '../auth/accounts';
 import { lockLedgers } from '../ledgers/lock';
 import { reserveMedia } from './reservation';
 import type { MediaKeys } from './schemas';
@@ -21,58 +22,62 @@ function createForbiddenError(id: string): ApiError {
 }
 
 async function assertWithinQuota(
-  { db, config }: Dependencies,
+  tx: Transaction,
   userId: string,
   addedByteCount: number,
+  quotaBytes: number,
 ): Promise<void> {
-  const [usage] = await db
+  const [usage] = await tx
     .select({ byteCount: sum(media.byteCount) })
     .from(media)
     .where(eq(media.uploaderId, userId));
-  if (Number(usage?.byteCount ?? 0) + addedByteCount > config.mediaQuotaBytes) {
+  if (Number(usage?.byteCount ?? 0) + addedByteCount > quotaBytes) {
     throw new ApiError(
       413,
       'media_quota_exceeded',
-      `media of user ${userId} would exceed ${config.mediaQuotaBytes} bytes`,
+      `media of user ${userId} would exceed ${quotaBytes} bytes`,
     );
   }
 }
 
 /** The row exists before the files, so the clean-up job finds whatever a crash leaves behind. */
 async function storeFiles(
-  dependencies: Dependencies,
+  { db, config, clock }: Dependencies,
   userId: string,
   upload: Upload,
 ): Promise<MediaKeys> {
-  const { db, config, clock } = dependencies;
   const staged = await stageMedia(upload, upload.stagingDirectory);
   const { type, width, height, durationSec, byteCount } = staged;
   const keys = getMediaKeys(upload.id, type);
-  await assertWithinQuota(dependencies, userId, byteCount);
   const refusedKeys = await reserveMedia(db, userId, [{ key: keys.key, type, width, height }]);
   if (refusedKeys.size > 0) throw createForbiddenError(upload.id);
 
   const getPath = (key: string): string => getMediaPath(config.mediaDirectory, userId, key);
-  await moveFileDurably(staged.contentPath, getPath(keys.key));
-  await moveFileDurably(staged.thumbnailPath, getPath(keys.thumbKey));
-  await db
-    .update(media)
-    .set({ width, height, durationSec, byteCount, uploadedAt: clock.getNow() })
-    .where(eq(media.id, upload.id));
+  await db.transaction(async (tx) => {
+    // Serialises the quota check with the user's other uploads and with account deletion.
+    await lockUser(tx, userId);
+    const isPending = and(eq(media.id, upload.id), isNull(media.uploadedAt));
+    if ((await tx.$count(media, isPending)) === 0) return;
+    await assertWithinQuota(tx, userId, byteCount, config.mediaQuotaBytes);
+    await moveFileDurably(staged.contentPath, getPath(keys.key));
+    await moveFileDurably(staged.thumbnailPath, getPath(keys.thumbKey));
+    await tx
+      .update(media)
+      .set({ width, height, durationSec, byteCount, uploadedAt: clock.getNow() })
+      .where(isPending);
+  });
   return keys;
 }
 
 /** Makes the members' devices pull the expenses again, now with `uploadState` uploaded. */
-async function restampExpenses(transaction: Transaction, mediaId: string): Promise<void> {
+async function updateExpenseVersions(transaction: Transaction, mediaId: string): Promise<void> {
   const usesMedia = eq(expenses.mediaId, mediaId);
   const rows = await transaction
     .select({ ledgerId: expenses.ledgerId })
     .from(expenses)
     .where(usesMedia);
-  for (const { id, version } of await lockLedgers(
-    transaction,
-    rows.map(({ ledgerId }) => ledgerId),
-  )) {
+  const ledgerIds = rows.map(({ ledgerId }) => ledgerId);
+  for (const { id, version } of await lockLedgers(transaction, ledgerIds)) {
     await transaction
       .update(expenses)
       .set({ version })
@@ -93,6 +98,6 @@ export async function uploadMedia(
     ? getMediaKeys(row.id, row.type)
     : await storeFiles(dependencies, userId, upload);
   // A separate transaction keeps the lock order of expense writes: the ledger, then the media row.
-  await db.transaction((transaction) => restampExpenses(transaction, upload.id));
+  await db.transaction((transaction) => updateExpenseVersions(transaction, upload.id));
   return keys;
 }
