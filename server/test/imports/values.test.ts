@@ -137,10 +137,62 @@ describe('amounts', () => {
     expect(results).toMatchObject([{ currency: 'CHF' }]);
   });
 
-  test("takes the currency from the amount column's header", async () => {
-    const results = await parseResults(createCsv('Date,Amount (GBP)', '2025-07-21,5'));
+  test.each(['Amount (GBP)', 'Amount [£]', 'Cost in GBP'])(
+    'takes the currency from the header %s',
+    async (header) => {
+      const columns = { date: 0, amount: 1, currency: null, category: null, note: null };
 
-    expect(results).toMatchObject([{ amount: '5.00', currency: 'GBP' }]);
+      const results = await parseResults(createCsv(`Date,${header}`, '2025-07-21,5'), 'KRW', {
+        columns,
+      });
+
+      expect(results).toMatchObject([{ amount: '5.00', currency: 'GBP' }]);
+    },
+  );
+
+  test('skips the amounts under a header that names an unsupported currency', async () => {
+    const results = await parseResults(createCsv('Date,Amount (SEK)', '2025-07-21,120'));
+
+    expect(results).toEqual(['currency_unsupported']);
+  });
+
+  test.each(['3만원', '12k', '€5'])(
+    'skips the amount %s beside the currency cell KRW',
+    async (text) => {
+      const results = await parseResults(
+        createCsv('Date,Amount,Currency', `2025-07-21,${text},KRW`),
+      );
+
+      expect(results).toEqual(['currency_unsupported']);
+    },
+  );
+
+  test('reads the sign beside an amount as the currency of its currency cell', async () => {
+    const results = await parseResults(createCsv('Date,Amount,Currency', '2025-07-21,$5,CAD'));
+
+    expect(results).toMatchObject([{ amount: '5.00', currency: 'CAD' }]);
+  });
+
+  test('keeps reading thousands in a KRW column that has one mistyped amount', async () => {
+    const file = createSheet(
+      ['2025-07-21', '4,500'],
+      ['2025-07-21', '9,000'],
+      ['2025-07-21', '4,50'],
+    );
+
+    expect(await parseResults(file)).toMatchObject([
+      { amount: '4500' },
+      { amount: '9000' },
+      'amount_precision',
+    ]);
+  });
+
+  test('asks for the decimal separator when only a converted amount is ambiguous', async () => {
+    const file = createCsv('Date,Amount,Currency,USD', '2025-07-21,5000,KRW,3.704');
+
+    const { question } = await parseFile(file, 'USD', {});
+
+    expect(question).toMatchObject({ kind: 'decimalSeparator', text: '3.704' });
   });
 });
 

@@ -77,6 +77,14 @@ export function isAmbiguousAmount(readings: AmountReadings | null): boolean {
   );
 }
 
+/** For a currency without decimals: `4,500` then shows that `,` groups thousands. */
+export function dropFractionalReading(readings: AmountReadings | null): AmountReadings | null {
+  if (!readings || !isAmbiguousAmount(readings)) return readings;
+  const keepWhole = (value: string | null): string | null => (value?.includes('.') ? null : value);
+  const { '.': pointValue, ',': commaValue } = readings.values;
+  return { ...readings, values: { '.': keepWhole(pointValue), ',': keepWhole(commaValue) } };
+}
+
 /** Without a `separator`, an ambiguous cell reads as grouped thousands. */
 export function resolveAmount(
   { values }: AmountReadings,

@@ -1,4 +1,4 @@
-import { CURRENCIES } from '@daytile/domain/currencies';
+import { CURRENCIES, type CurrencyCode } from '@daytile/domain/currencies';
 import {
   DECIMAL_SEPARATORS,
   type DecimalSeparator,
@@ -47,20 +47,25 @@ function findDateAmbiguity(rows: readonly SourceRow[], orders: DateOrder[]): Amb
   };
 }
 
-/** In a currency without decimals, `4,500` and `4.500` can only be thousands. */
-function findAmountAmbiguity(rows: readonly SourceRow[]): Ambiguity | null {
-  const row = rows.find(
-    ({ skipReason, amount, currency }) =>
-      !skipReason && currency && CURRENCIES[currency].decimalCount > 0 && isAmbiguousAmount(amount),
-  );
+/** In a currency without decimals, `4,000` and `4.000` can only be thousands. */
+function findAmountAmbiguity(
+  rows: readonly SourceRow[],
+  field: 'amount' | 'convertedAmount',
+  getCurrency: (row: SourceRow) => CurrencyCode | null,
+): Ambiguity | null {
+  const row = rows.find((candidate) => {
+    const currency = getCurrency(candidate);
+    const hasDecimals = currency !== null && CURRENCIES[currency].decimalCount > 0;
+    return !candidate.skipReason && hasDecimals && isAmbiguousAmount(candidate[field]);
+  });
   if (!row) return null;
   return {
     kind: 'decimalSeparator',
     rowNumber: row.rowNumber,
-    text: row.getText('amount'),
+    text: row.getText(field),
     choices: DECIMAL_SEPARATORS.map((value) => ({
       value,
-      reading: row.amount?.values[value] ?? '',
+      reading: row[field]?.values[value] ?? '',
     })),
   };
 }
@@ -69,6 +74,7 @@ function findAmountAmbiguity(rows: readonly SourceRow[]): Ambiguity | null {
 export function inferConventions(
   rows: readonly SourceRow[],
   format: Format,
+  ledgerCurrency: CurrencyCode,
   answers: Partial<Conventions>,
 ): { conventions: Conventions; ambiguity: Ambiguity | null } {
   const dateOrders = answers.dateOrder
@@ -77,13 +83,16 @@ export function inferConventions(
   const decimalSeparator =
     answers.decimalSeparator ??
     findDecimalSeparator(rows.flatMap(({ amount, convertedAmount }) => [amount, convertedAmount]));
+  const amountAmbiguity = decimalSeparator
+    ? null
+    : (findAmountAmbiguity(rows, 'amount', ({ currency }) => currency) ??
+      findAmountAmbiguity(rows, 'convertedAmount', () => ledgerCurrency));
   return {
     conventions: {
       dateOrder: dateOrders[0] ?? 'ymd',
       decimalSeparator,
       expenseSign: answers.expenseSign ?? format.expenseSign ?? findMajoritySign(rows),
     },
-    ambiguity:
-      findDateAmbiguity(rows, dateOrders) ?? (decimalSeparator ? null : findAmountAmbiguity(rows)),
+    ambiguity: findDateAmbiguity(rows, dateOrders) ?? amountAmbiguity,
   };
 }

@@ -1,4 +1,6 @@
 import { CURRENCIES, CURRENCY_CODES, type CurrencyCode } from '@daytile/domain/currencies';
+import { getHeaderUnit } from './columns';
+import type { Cell } from './table';
 
 /** Spellings besides each currency's code and symbol. The first code listed is the default. */
 const CURRENCY_ALIASES: [string, CurrencyCode[]][] = [
@@ -30,9 +32,23 @@ const CURRENCIES_BY_SPELLING = new Map<string, CurrencyCode[]>([
   ...CURRENCY_ALIASES,
 ]);
 
+const ISO_CURRENCY_CODES = new Set(Intl.supportedValuesOf('currency'));
+
 /** A shared sign such as `$` means `likelyCurrency` when that currency uses it. */
 export function parseCurrency(text: string, likelyCurrency: CurrencyCode): CurrencyCode | null {
   const spelling = text.normalize('NFKC').replace(/[\s.]/g, '').toUpperCase();
   const codes = CURRENCIES_BY_SPELLING.get(spelling) ?? [];
   return codes.includes(likelyCurrency) ? likelyCurrency : (codes[0] ?? null);
+}
+
+/** The currency in a header such as `Amount ($)` or `Amount in USD`; null for an unsupported one. */
+export function parseHeaderCurrency(
+  header: Cell,
+  ledgerCurrency: CurrencyCode,
+): CurrencyCode | null {
+  const code = String(header)
+    .split(/[^A-Za-z]/)
+    .find((word) => ISO_CURRENCY_CODES.has(word));
+  if (code !== undefined) return parseCurrency(code, ledgerCurrency);
+  return parseCurrency(getHeaderUnit(header), ledgerCurrency) ?? ledgerCurrency;
 }

@@ -49,7 +49,12 @@ function parseRows(
     return { question: { kind: 'columns' }, rows: [] };
   }
   const sourceRows = readSourceRows(layout, ledgerCurrency);
-  const { conventions, ambiguity } = inferConventions(sourceRows, layout.format, options);
+  const { conventions, ambiguity } = inferConventions(
+    sourceRows,
+    layout.format,
+    ledgerCurrency,
+    options,
+  );
   const { expenseSign } = conventions;
   if (ambiguity) return { question: ambiguity, expenseSign, rows: [] };
   const rows = sourceRows.map((row) => ({

@@ -1,9 +1,9 @@
-import type { CurrencyCode } from '@daytile/domain/currencies';
+import { CURRENCIES, type CurrencyCode } from '@daytile/domain/currencies';
 import { unescapeFormula } from '../../exports/formula-escape';
 import { cleanText } from '../text';
-import { type AmountReadings, parseAmountReadings } from './amounts';
-import { type ColumnField, getHeaderUnit, normalizeLabel } from './columns';
-import { parseCurrency } from './currencies';
+import { type AmountReadings, dropFractionalReading, parseAmountReadings } from './amounts';
+import { type ColumnField, normalizeLabel } from './columns';
+import { parseCurrency, parseHeaderCurrency } from './currencies';
 import { type DateReadings, parseDateReadings } from './dates';
 import type { Layout } from './layout';
 import type { SkipReason } from './skip-reasons';
@@ -39,33 +39,45 @@ function findStructuralSkipReason(
   return cells.some((cell) => TOTAL_LABEL.test(normalizeLabel(cell))) ? 'total' : null;
 }
 
+/** Null also when the amount's text contradicts the currency cell, or is a multiplier as in `3만원`. */
 function readCurrency(
   columnText: string,
   amountText: string,
-  defaultCurrency: CurrencyCode,
+  headerCurrency: CurrencyCode | null,
+  ledgerCurrency: CurrencyCode,
 ): CurrencyCode | null {
   const text = columnText || amountText;
-  return text === '' ? defaultCurrency : parseCurrency(text, defaultCurrency);
+  if (text === '') return headerCurrency;
+  const currency = parseCurrency(text, headerCurrency ?? ledgerCurrency);
+  if (currency === null || amountText === '') return currency;
+  return parseCurrency(amountText, currency) === currency ? currency : null;
 }
 
 export function readSourceRows(layout: Layout, ledgerCurrency: CurrencyCode): SourceRow[] {
   const { format, headerCells, mapping, dataRows } = layout;
-  const amountUnit = getHeaderUnit(headerCells[mapping.amount ?? -1]);
-  const defaultCurrency = parseCurrency(amountUnit, ledgerCurrency) ?? ledgerCurrency;
+  const amountHeader = headerCells[mapping.amount ?? -1] ?? '';
+  const headerCurrency = parseHeaderCurrency(amountHeader, ledgerCurrency);
   return dataRows.map((row) => {
     const getText = (field: ColumnField): string =>
       cleanText(unescapeFormula(String(getCell(row, mapping[field]))));
     const date = parseDateReadings(getCell(row, mapping.date));
     const amount = parseAmountReadings(getCell(row, mapping.amount));
+    const currency = readCurrency(
+      getText('currency'),
+      amount?.currencyText ?? '',
+      headerCurrency,
+      ledgerCurrency,
+    );
+    const isWholeCurrency = currency !== null && CURRENCIES[currency].decimalCount === 0;
     return {
       rowNumber: row.rowNumber,
       cells: row.cells,
       getText,
       skipReason: findStructuralSkipReason(row, date, layout) ?? format.findSkipReason(getText),
       date,
-      amount,
+      amount: isWholeCurrency ? dropFractionalReading(amount) : amount,
       convertedAmount: parseAmountReadings(getCell(row, mapping.convertedAmount)),
-      currency: readCurrency(getText('currency'), amount?.currencyText ?? '', defaultCurrency),
+      currency,
     };
   });
 }
