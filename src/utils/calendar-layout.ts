@@ -6,7 +6,7 @@ export const WEEKDAY_ROW_HEIGHT = 26;
 const MIN_CELL_HEIGHT = 36;
 const MAX_CELL_ASPECT_RATIO = 1.66;
 
-/** Below this height-to-width ratio a cell is no longer a portrait, so the card gives way. */
+/** Below this height-to-width ratio a cell is no longer a portrait, so the card is omitted. */
 const MIN_ASPECT_RATIO_WITH_CARD = 1.25;
 
 export interface Size {

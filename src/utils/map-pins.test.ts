@@ -56,7 +56,7 @@ test('covers a cluster with its latest expense that has media', () => {
   expect(pin).toMatchObject({ expenseCount: 3, cover: { id: 'new-photo' } });
 });
 
-test('splits a cluster of separate spots in its expansion region', () => {
+test('splits a cluster of separate locations in its expansion region', () => {
   const { index, pin } = findSinglePin([buildExpense('a'), buildExpense('b', { lng: 126.982 })]);
 
   const region = findExpansionRegion(index, pin, VIEW_WIDTH);
@@ -64,13 +64,13 @@ test('splits a cluster of separate spots in its expansion region', () => {
   expect(region && listPins(index, region, VIEW_WIDTH)).toHaveLength(2);
 });
 
-test('has no expansion region for expenses at one spot', () => {
+test('has no expansion region for expenses at one location', () => {
   const { index, pin } = findSinglePin([buildExpense('a'), buildExpense('b')]);
 
   expect(findExpansionRegion(index, pin, VIEW_WIDTH)).toBeNull();
 });
 
-test('lists every expense at one spot at the closest zoom level', () => {
+test('lists every expense at one location at the closest zoom level', () => {
   const expenses = Array.from({ length: 25 }, (_, index) => buildExpense(`coffee-${index}`));
 
   const { index, pin } = findSinglePin(expenses, getRegionAtZoomLevel(CITY_HALL, 21, VIEW_WIDTH));

@@ -10,7 +10,7 @@ import {
   MAP_TILE_SIZE,
 } from './map-region';
 
-/** Expenses that still share a pin at this level, within about 30 m, count as one spot. */
+/** Expenses that still share a pin at this level, within about 30 m, count as one location. */
 const MAX_CLUSTER_ZOOM_LEVEL = 18;
 /** In points; a little wider than a pin. */
 const CLUSTER_RADIUS = 56;
@@ -69,7 +69,7 @@ export function createPinIndex<T extends MappableExpense & Coordinates>(
 }
 
 export function listPins<T>(index: PinIndex<T>, region: MapRegion, viewWidth: number): MapPin<T>[] {
-  // Above the maximum level, supercluster returns same-spot points stacked on each other.
+  // Above the maximum level, supercluster returns points of one location stacked on each other.
   const zoomLevel = Math.min(getZoomLevel(region, viewWidth), MAX_CLUSTER_ZOOM_LEVEL);
   return index
     .getClusters(getOverscannedBounds(region), Math.floor(zoomLevel))

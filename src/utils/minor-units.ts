@@ -4,6 +4,10 @@ export function sumMinorUnits(values: readonly bigint[]): bigint {
   return values.reduce((sum, value) => sum + value, 0n);
 }
 
+export function addToTotal(totals: Map<string, bigint>, key: string, minorUnits: bigint): void {
+  totals.set(key, (totals.get(key) ?? 0n) + minorUnits);
+}
+
 /** A comparator that sorts in descending order. */
 export function compareDescending(left: bigint, right: bigint): number {
   return Number(right - left);

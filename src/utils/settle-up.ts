@@ -2,7 +2,7 @@ import type { CurrencyCode } from '@daytile/domain/currencies';
 import { formatLocalDate, getMonthOfDate } from '@daytile/domain/dates';
 import { toMinorUnits } from '@daytile/domain/money';
 import type { Expense, Member, Settlement } from '@/api/types';
-import { compareDescending, sumMinorUnits } from './minor-units';
+import { addToTotal, compareDescending, sumMinorUnits } from './minor-units';
 
 /** Minor units by user id. */
 export type AmountsByUser = Map<string, bigint>;
@@ -11,10 +11,6 @@ export interface Transfer {
   fromUserId: string;
   toUserId: string;
   minorUnits: bigint;
-}
-
-function addAmount(amounts: AmountsByUser, userId: string, minorUnits: bigint): void {
-  amounts.set(userId, (amounts.get(userId) ?? 0n) + minorUnits);
 }
 
 function getLocalMonth(instant: string): string {
@@ -41,7 +37,7 @@ export function sumPaidAmounts(
   const paidAmounts: AmountsByUser = new Map();
   for (const { payerId, amountInLedgerCurrency } of expenses) {
     if (amountInLedgerCurrency === null) continue;
-    addAmount(paidAmounts, payerId, toMinorUnits(amountInLedgerCurrency, currency));
+    addToTotal(paidAmounts, payerId, toMinorUnits(amountInLedgerCurrency, currency));
   }
   return paidAmounts;
 }
@@ -69,11 +65,11 @@ export function getBalances(
 
   participantIds.forEach((userId, index) => {
     const remainderShare = BigInt(index) < total % participantCount ? 1n : 0n;
-    addAmount(balances, userId, -(total / participantCount + remainderShare));
+    addToTotal(balances, userId, -(total / participantCount + remainderShare));
   });
   for (const { fromUserId, toUserId, minorUnits } of paidTransfers) {
-    addAmount(balances, fromUserId, minorUnits);
-    addAmount(balances, toUserId, -minorUnits);
+    addToTotal(balances, fromUserId, minorUnits);
+    addToTotal(balances, toUserId, -minorUnits);
   }
   return balances;
 }

@@ -2,7 +2,7 @@ import type { CurrencyCode } from '@daytile/domain/currencies';
 import type { DateRange } from '@daytile/domain/dates';
 import { toMinorUnits } from '@daytile/domain/money';
 
-import { compareDescending, sumMinorUnits } from './minor-units';
+import { addToTotal, compareDescending, sumMinorUnits } from './minor-units';
 import { allocatePercentages } from './percentages';
 import { isDateInRange } from './periods';
 
@@ -26,10 +26,6 @@ export interface CategoryShare {
   categoryId: string;
   total: bigint;
   percent: number;
-}
-
-function addToTotal(totals: Map<string, bigint>, key: string, amount: bigint): void {
-  totals.set(key, (totals.get(key) ?? 0n) + amount);
 }
 
 export function summarizeSpending(

@@ -1,8 +1,8 @@
-import { findNearbyExpenses, getSuggestion, type LocatedExpense } from './suggestions';
+import { findNearbyExpenses, getSuggestion, type HistoryExpense } from './suggestions';
 
 const CENTER = { lat: 37.5665, lng: 126.978 };
 
-function createLocatedExpense(overrides: Partial<LocatedExpense> = {}): LocatedExpense {
+function createHistoryExpense(overrides: Partial<HistoryExpense> = {}): HistoryExpense {
   return {
     ...CENTER,
     categoryId: 'cafe',
@@ -22,14 +22,14 @@ describe('findNearbyExpenses', () => {
     ['80 m east', { lng: CENTER.lng + 0.00091 }, 0],
     ['without coordinates', { lat: null, lng: null }, 0],
   ])('applies the 75 m radius to an expense %s', (_title, location, expectedCount) => {
-    const expenses = [createLocatedExpense(location)];
+    const expenses = [createHistoryExpense(location)];
 
     expect(findNearbyExpenses(expenses, CENTER)).toHaveLength(expectedCount);
   });
 
   test('keeps the 20 most recent expenses, newest first', () => {
     const expenses = Array.from({ length: 25 }, (_, index) =>
-      createLocatedExpense({ date: `${2000 + index}-01-01` }),
+      createHistoryExpense({ date: `${2000 + index}-01-01` }),
     );
 
     const dates = findNearbyExpenses(expenses, CENTER).map(({ date }) => date);
@@ -39,8 +39,8 @@ describe('findNearbyExpenses', () => {
 });
 
 describe('getSuggestion', () => {
-  const lunch = createLocatedExpense({ categoryId: 'food', amount: '9000', placeLabel: 'Noodles' });
-  const coffee = createLocatedExpense({ placeLabel: 'Corner Café' });
+  const lunch = createHistoryExpense({ categoryId: 'food', amount: '9000', placeLabel: 'Noodles' });
+  const coffee = createHistoryExpense({ placeLabel: 'Corner Café' });
 
   test('returns null without nearby expenses', () => {
     expect(getSuggestion([], null)).toBeNull();
@@ -67,7 +67,7 @@ describe('getSuggestion', () => {
   });
 
   test('offers the three most frequent amounts', () => {
-    const expenses = ['1', '2', '3', '4', '4'].map((amount) => createLocatedExpense({ amount }));
+    const expenses = ['1', '2', '3', '4', '4'].map((amount) => createHistoryExpense({ amount }));
 
     const amounts = getSuggestion(expenses, null)?.amounts.map(({ amount }) => amount);
 
@@ -75,7 +75,7 @@ describe('getSuggestion', () => {
   });
 
   test('offers an equal amount in another currency separately', () => {
-    const expenses = [coffee, createLocatedExpense({ currency: 'JPY' })];
+    const expenses = [coffee, createHistoryExpense({ currency: 'JPY' })];
 
     const currencies = getSuggestion(expenses, null)?.amounts.map(({ currency }) => currency);
 

@@ -13,7 +13,7 @@ export interface SuggestedAmount {
   currency: CurrencyCode;
 }
 
-export interface LocatedExpense extends SuggestedAmount {
+export interface HistoryExpense extends SuggestedAmount {
   categoryId: string;
   date: string;
   lat: number | null;
@@ -28,7 +28,7 @@ export interface Suggestion {
 }
 
 /** The most recent expenses within `NEARBY_RADIUS_METERS` of `center`, newest first. */
-export function findNearbyExpenses<T extends LocatedExpense>(
+export function findNearbyExpenses<T extends HistoryExpense>(
   expenses: readonly T[],
   center: Coordinates,
 ): T[] {
@@ -51,7 +51,7 @@ export function findNearbyExpenses<T extends LocatedExpense>(
  * `selectedCategoryId`, or the most frequent one while that is null.
  */
 export function getSuggestion(
-  nearbyExpenses: readonly LocatedExpense[],
+  nearbyExpenses: readonly HistoryExpense[],
   selectedCategoryId: string | null,
 ): Suggestion | null {
   const categoryId =

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { CurrencyRow } from '@/components/settings/CurrencyRow';
+import { CurrencyRow } from '@/components/pickers/CurrencyRow';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { InlineMessage } from '@/components/ui/InlineMessage';

@@ -39,7 +39,7 @@ export function InviteCard({ group }: InviteCardProps): ReactElement {
   const copyCode = useCopyCode();
   const { ledgers } = useAccount();
   const [isConfirming, setIsConfirming] = useState(false);
-  const renewal = useAsyncAction(() => ledgers.regenerateInviteCode(group.id));
+  const regeneration = useAsyncAction(() => ledgers.regenerateInviteCode(group.id));
   const { inviteCode: code, inviteCodeCreatedAt } = group;
   const dayCount = inviteCodeCreatedAt ? countDaysLeft(inviteCodeCreatedAt, clock.getNow()) : 0;
 
@@ -49,12 +49,12 @@ export function InviteCard({ group }: InviteCardProps): ReactElement {
         <AppText color="textMuted" align="center">
           {t('invite.expired')}
         </AppText>
-        {renewal.error && <InlineMessage tone="danger" message={renewal.error} />}
+        {regeneration.error && <InlineMessage tone="danger" message={regeneration.error} />}
         <Button
           label={t('invite.renew')}
           icon={RefreshCw}
-          isLoading={renewal.isPending}
-          onPress={renewal.run}
+          isLoading={regeneration.isPending}
+          onPress={regeneration.run}
         />
       </Card>
     );

@@ -1,5 +1,4 @@
 import { MAX_GROUP_MEMBER_COUNT } from '@daytile/domain/limits';
-import { fromMinorUnits } from '@daytile/domain/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Ledger, Member } from '@/api/types';
@@ -10,10 +9,10 @@ import { ListSection } from '@/components/ui/ListSection';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useMemberName } from '@/hooks/useMemberName';
-import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
+import { useMinorUnitsFormatter } from '@/hooks/useMinorUnitsFormatter';
 import { useProfile } from '@/hooks/useProfile';
 import type { SettleUp } from '@/hooks/useSettleUp';
-import { listActiveMembers } from '@/utils/members';
+import { listActiveMembers, listLatestMemberships } from '@/utils/members';
 
 export interface MemberListProps {
   group: Ledger;
@@ -23,22 +22,17 @@ export interface MemberListProps {
   onSelect?: (userId: string) => void;
 }
 
-/** A user who left and joined again has several membership periods; the last one counts. */
-function listDepartedMembers(members: readonly Member[]): Member[] {
-  const lastPeriods = new Map(members.map((member) => [member.userId, member]));
-  return [...lastPeriods.values()].filter(({ leftAt }) => leftAt !== null);
-}
-
 export function MemberList({ group, month, settleUp, onSelect }: MemberListProps): ReactElement {
   const { t } = useTranslation('groups', { keyPrefix: 'members' });
   const profile = useProfile();
   const getMemberName = useMemberName();
   const { formatDate } = useDateFormatter();
-  const { formatMoney } = useMoneyFormatter();
+  const formatMinorUnits = useMinorUnitsFormatter(group.currency);
   const { paidAmounts, participantIds, status } = settleUp;
   const activeMembers = listActiveMembers(group);
-  const departedMembers = listDepartedMembers(group.members).filter(
-    ({ userId }) => participantIds.includes(userId) || paidAmounts.has(userId),
+  const departedMembers = listLatestMemberships(group).filter(
+    ({ userId, leftAt }) =>
+      leftAt !== null && (participantIds.includes(userId) || paidAmounts.has(userId)),
   );
 
   function describeMember({ userId, joinedAt, leftAt }: Member): string {
@@ -57,17 +51,16 @@ export function MemberList({ group, month, settleUp, onSelect }: MemberListProps
         const { userId } = member;
         const name = getMemberName(group, userId);
         const title = userId === profile.id ? t('you', { name }) : name;
-        const paidText = formatMoney(
-          fromMinorUnits(paidAmounts.get(userId) ?? 0n, group.currency),
-          group.currency,
-        );
+        const paidText = formatMinorUnits(paidAmounts.get(userId) ?? 0n);
         const isSelectable = onSelect && userId !== profile.id && member.leftAt === null;
         return (
           <ListRow
             key={userId}
             title={title}
             subtitle={describeMember(member)}
-            label={[title, describeMember(member), paidText].join(', ')}
+            label={[title, describeMember(member), status === 'ready' && paidText]
+              .filter(Boolean)
+              .join(', ')}
             leading={<Avatar userId={userId} name={member.displayName} />}
             trailing={
               status === 'ready' ? (

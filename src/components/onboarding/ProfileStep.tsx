@@ -3,7 +3,7 @@ import { displayNameSchema, referralCodeSchema } from '@daytile/domain/fields';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { CurrencyRow } from '@/components/settings/CurrencyRow';
+import { CurrencyRow } from '@/components/pickers/CurrencyRow';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ListSection } from '@/components/ui/ListSection';
 import { PageIntro } from '@/components/ui/PageIntro';

@@ -3,6 +3,7 @@ import AtSign from 'lucide-react-native/icons/at-sign';
 import User from 'lucide-react-native/icons/user';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CurrencyRow } from '@/components/pickers/CurrencyRow';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { InlineMessage } from '@/components/ui/InlineMessage';
 import { ListRow } from '@/components/ui/ListRow';
@@ -12,7 +13,6 @@ import { ICON_COLORS } from '@/constants/theme';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useProfile } from '@/hooks/useProfile';
 import { useSession } from '@/hooks/useSession';
-import { CurrencyRow } from './CurrencyRow';
 
 export function ProfileSettings(): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'profile' });

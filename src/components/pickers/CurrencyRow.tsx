@@ -1,10 +1,10 @@
 import type { CurrencyCode } from '@daytile/domain/currencies';
 import Coins from 'lucide-react-native/icons/coins';
 import { useState, type ReactElement } from 'react';
-import { CurrencySheet } from '@/components/pickers/CurrencySheet';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { ListRow } from '@/components/ui/ListRow';
 import { ICON_COLORS } from '@/constants/theme';
+import { CurrencySheet } from './CurrencySheet';
 
 export interface CurrencyRowProps {
   title: string;
