@@ -11,6 +11,8 @@ export const PERIOD_PRESETS = [
   'lastYear',
 ] as const;
 
+export const RANGE_BOUNDS = ['from', 'to'] as const;
+
 type PeriodPreset = (typeof PERIOD_PRESETS)[number];
 
 const PRESET_PERIODS: Record<PeriodPreset, { unit: PeriodUnit; offset: number }> = {
@@ -23,7 +25,8 @@ const PRESET_PERIODS: Record<PeriodPreset, { unit: PeriodUnit; offset: number }>
 
 export function getPresetRange(preset: PeriodPreset, today: string): DateRange {
   const { unit, offset } = PRESET_PERIODS[preset];
-  return shiftPeriod(getPeriod(unit, today), offset);
+  const { from, to } = shiftPeriod(getPeriod(unit, today), offset);
+  return { from, to };
 }
 
 /** Moves the other bound too when the two would cross. */

@@ -20,13 +20,7 @@ import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useExpenses } from '@/hooks/useExpenses';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useToday } from '@/hooks/useToday';
-import { getPeriod } from '@/utils/periods';
-import {
-  changeRangeEnd,
-  EXPORT_PERIODS,
-  type ExportPeriod,
-  getExportRange,
-} from './export-periods';
+import { getPresetRange, RANGE_BOUNDS, setRangeBound } from '@/utils/search-periods';
 import { ExportProgress } from './ExportProgress';
 import { type ExportFormat, useExport } from './useExport';
 
@@ -34,14 +28,26 @@ export interface ExportSectionProps {
   ledgerId: string;
 }
 
-const RANGE_ENDS = ['from', 'to'] as const;
+const EXPORT_PERIODS = ['all', 'thisMonth', 'lastMonth', 'thisYear', 'custom'] as const;
 
-const RANGE_END_ICONS = { from: ArrowRightFromLine, to: ArrowRightToLine };
+const BOUND_ICONS = { from: ArrowRightFromLine, to: ArrowRightToLine };
 
 const FORMAT_OPTIONS = [
   { value: 'csv', icon: FileSpreadsheet, color: ICON_COLORS.green },
   { value: 'zip', icon: Images, color: ICON_COLORS.pink },
 ] as const;
+
+type ExportPeriod = (typeof EXPORT_PERIODS)[number];
+
+/** Null stands for all history. */
+function getExportRange(
+  period: ExportPeriod,
+  today: string,
+  customRange: DateRange,
+): DateRange | null {
+  if (period === 'all') return null;
+  return period === 'custom' ? customRange : getPresetRange(period, today);
+}
 
 export function ExportSection({ ledgerId }: ExportSectionProps): ReactElement {
   const { t } = useTranslation('importExport');
@@ -50,7 +56,7 @@ export function ExportSection({ ledgerId }: ExportSectionProps): ReactElement {
   const isOnline = useIsOnline();
   const [period, setPeriod] = useState<ExportPeriod>('all');
   const [customRange, setCustomRange] = useState<DateRange>({
-    from: getPeriod('month', today).from,
+    from: getPresetRange('thisMonth', today).from,
     to: today,
   });
   const [format, setFormat] = useState<ExportFormat>('csv');
@@ -75,13 +81,13 @@ export function ExportSection({ ledgerId }: ExportSectionProps): ReactElement {
           onPress={() => setOpenPicker('period')}
         />
         {period === 'custom' &&
-          RANGE_ENDS.map((end) => (
+          RANGE_BOUNDS.map((bound) => (
             <ListRow
-              key={end}
-              leading={<IconCircle icon={RANGE_END_ICONS[end]} color={ICON_COLORS.gray} />}
-              title={t(`export.${end}`)}
-              value={formatDate(customRange[end], 'fullShort')}
-              onPress={() => setOpenPicker(end)}
+              key={bound}
+              leading={<IconCircle icon={BOUND_ICONS[bound]} color={ICON_COLORS.gray} />}
+              title={t(`export.${bound}`)}
+              value={formatDate(customRange[bound], 'fullShort')}
+              onPress={() => setOpenPicker(bound)}
             />
           ))}
         {FORMAT_OPTIONS.map(({ value, icon, color }) => (
@@ -114,14 +120,14 @@ export function ExportSection({ ledgerId }: ExportSectionProps): ReactElement {
         value={period}
         onSelect={setPeriod}
       />
-      {RANGE_ENDS.map((end) => (
+      {RANGE_BOUNDS.map((bound) => (
         <DatePickerDialog
-          key={end}
-          isOpen={openPicker === end}
+          key={bound}
+          isOpen={openPicker === bound}
           onClose={() => setOpenPicker(null)}
-          title={t(`export.${end}`)}
-          value={customRange[end]}
-          onSelect={(date) => setCustomRange(changeRangeEnd(customRange, end, date))}
+          title={t(`export.${bound}`)}
+          value={customRange[bound]}
+          onSelect={(date) => setCustomRange(setRangeBound(customRange, bound, date, today))}
         />
       ))}
     </YStack>
