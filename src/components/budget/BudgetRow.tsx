@@ -10,6 +10,7 @@ import { useMinorUnitsFormatter } from '@/hooks/useMinorUnitsFormatter';
 import { getBudgetUsage } from '@/utils/budget';
 
 import { BudgetProgress } from './BudgetProgress';
+import { useBalanceFormatter } from './useBalanceFormatter';
 
 export interface BudgetRowProps {
   title: string;
@@ -33,15 +34,13 @@ export function BudgetRow({
 }: BudgetRowProps): ReactElement {
   const { t } = useTranslation('budget');
   const formatMinorUnits = useMinorUnitsFormatter(currency);
+  const formatBalance = useBalanceFormatter(currency);
   const usage = getBudgetUsage(toMinorUnits(limitAmount, currency), spent);
   const caption = t('spentOf', {
     spent: formatMinorUnits(spent),
     limit: formatMinorUnits(usage.limit),
   });
-  const detail =
-    usage.overspent > 0n
-      ? t('over', { amount: formatMinorUnits(usage.overspent) })
-      : t('left', { amount: formatMinorUnits(usage.remaining) });
+  const detail = formatBalance(usage);
 
   const content = (
     <>

@@ -21,6 +21,7 @@ import { getBudgetUsage, getDailyAllowance } from '@/utils/budget';
 import type { SpendingSummary } from '@/utils/spending-summary';
 
 import { BudgetProgress } from './BudgetProgress';
+import { useBalanceFormatter } from './useBalanceFormatter';
 
 export interface MonthlyBudgetCardProps {
   budget: Budget;
@@ -40,6 +41,7 @@ export function MonthlyBudgetCard({
   const today = useToday();
   const { formatDate } = useDateFormatter();
   const formatMinorUnits = useMinorUnitsFormatter(currency);
+  const formatBalance = useBalanceFormatter(currency);
 
   if (amount === null) {
     return (
@@ -72,11 +74,7 @@ export function MonthlyBudgetCard({
       <BudgetProgress
         usage={usage}
         caption={t('spent', { amount: formatMinorUnits(usage.spent) })}
-        detail={
-          usage.overspent > 0n
-            ? t('over', { amount: formatMinorUnits(usage.overspent) })
-            : t('left', { amount: formatMinorUnits(usage.remaining) })
-        }
+        detail={formatBalance(usage)}
       />
       <PendingRateBadge count={summary.pendingCount} />
       {allowance !== null && allowance > 0n && (

@@ -6,15 +6,16 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { InlineMessage } from '@/components/ui/InlineMessage';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { showToast } from '@/components/ui/show-toast';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Switch } from '@/components/ui/Switch';
 import { RADII } from '@/constants/theme';
 import { useActiveLedger } from '@/hooks/useActiveLedger';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCalendarMonth } from '@/hooks/useCalendarMonth';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useServices } from '@/hooks/useServices';
@@ -42,19 +43,12 @@ export function MonthImageScreen({ month }: MonthImageScreenProps): ReactElement
   const { status, expenses, calendar, retry } = useCalendarMonth(ledger, month);
   const imageRef = useRef<View>(null);
   const [areAmountsShown, setAreAmountsShown] = useState(false);
-  const [isSharing, setIsSharing] = useState(false);
   const header = <ScreenHeader title={t('monthImage.title')} leading="close" />;
 
-  async function shareImage(): Promise<void> {
+  const imageSharing = useAsyncAction(async () => {
     if (!imageRef.current) return;
-    setIsSharing(true);
-    try {
-      await sharing.shareFile(await viewSnapshot.captureView(imageRef.current), 'image/png');
-    } catch {
-      showToast({ tone: 'danger', message: t('monthImage.shareFailed') });
-    }
-    setIsSharing(false);
-  }
+    await sharing.shareFile(await viewSnapshot.captureView(imageRef.current), 'image/png');
+  });
 
   if (status !== 'ready' || expenses.length === 0) {
     return (
@@ -78,6 +72,9 @@ export function MonthImageScreen({ month }: MonthImageScreenProps): ReactElement
       header={header}
       footer={
         <>
+          {imageSharing.error && (
+            <InlineMessage tone="danger" message={t('monthImage.shareFailed')} />
+          )}
           <ListSection>
             <ListRow
               title={t('monthImage.showAmounts')}
@@ -94,8 +91,8 @@ export function MonthImageScreen({ month }: MonthImageScreenProps): ReactElement
           <Button
             label={t('monthImage.share')}
             icon={Share}
-            isLoading={isSharing}
-            onPress={() => void shareImage()}
+            isLoading={imageSharing.isPending}
+            onPress={imageSharing.run}
           />
         </>
       }
