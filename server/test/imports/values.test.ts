@@ -21,6 +21,9 @@ describe('dates', () => {
     '21-Jul-25',
     'Mon, Jul 21st, 2025',
     '2025-07-21T23:30:00-08:00',
+    'mar. 21/07/2025',
+    '2025/07/21 PM 3:05',
+    '2025년 7월 21일 15시 30분',
     '45859',
   ])('reads %s as 2025-07-21', async (text) => {
     expect(await parseResults(createSheet([text, '100']))).toMatchObject([{ date: '2025-07-21' }]);
@@ -150,11 +153,14 @@ describe('amounts', () => {
     },
   );
 
-  test('skips the amounts under a header that names an unsupported currency', async () => {
-    const results = await parseResults(createCsv('Date,Amount (SEK)', '2025-07-21,120'));
+  test.each(['Amount (SEK)', '금액(천원)'])(
+    'skips the amounts under the header %s',
+    async (header) => {
+      const results = await parseResults(createCsv(`Date,${header}`, '2025-07-21,120'));
 
-    expect(results).toEqual(['currency_unsupported']);
-  });
+      expect(results).toEqual(['currency_unsupported']);
+    },
+  );
 
   test.each(['3만원', '12k', '€5'])(
     'skips the amount %s beside the currency cell KRW',
@@ -171,6 +177,18 @@ describe('amounts', () => {
     const results = await parseResults(createCsv('Date,Amount,Currency', '2025-07-21,$5,CAD'));
 
     expect(results).toMatchObject([{ amount: '5.00', currency: 'CAD' }]);
+  });
+
+  test('does not read a currency in parentheses as a negative amount', async () => {
+    const file = createSheet(['2025-07-21', '4500 (KRW)'], ['2025-07-21', '100']);
+
+    expect(await parseResults(file)).toMatchObject([{ amount: '4500' }, { amount: '100' }]);
+  });
+
+  test('skips an unquoted 4,500 that shifts only an empty cell out of the row', async () => {
+    const file = createCsv('Date,Amount,Note', '2025-07-21,4,500,', '2025-07-22,100,Tea,');
+
+    expect(await parseResults(file)).toMatchObject(['extra_cells', { amount: '100' }]);
   });
 
   test('keeps reading thousands in a KRW column that has one mistyped amount', async () => {
@@ -198,6 +216,8 @@ describe('amounts', () => {
 
 test.each([
   ['2025-02-30,100', 'date_invalid'],
+  ['7월 21일 15시,100', 'date_invalid'],
+  ['Jul 21 10 AM,100', 'date_invalid'],
   ['1989-12-31,100', 'date_range'],
   ['2025-07-21,unknown', 'amount_invalid'],
   ['2025-07-21,1.2.3', 'amount_invalid'],

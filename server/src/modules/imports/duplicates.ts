@@ -36,11 +36,11 @@ export function createDuplicateCheck(
   importedRowHashes: readonly string[],
   existingExpenses: readonly ExpenseContent[],
 ): (rowHash: string, expense: ExpenseContent) => boolean {
-  const takeImportedRow = createMultiset(importedRowHashes);
-  const takeExistingExpense = createMultiset(existingExpenses.map(getContentKey));
+  const consumeImportedRow = createMultiset(importedRowHashes);
+  const consumeExistingExpense = createMultiset(existingExpenses.map(getContentKey));
   return (rowHash, expense) => {
-    const wasImported = takeImportedRow(rowHash);
-    const isInLedger = takeExistingExpense(getContentKey(expense));
+    const wasImported = consumeImportedRow(rowHash);
+    const isInLedger = consumeExistingExpense(getContentKey(expense));
     return wasImported || isInLedger;
   };
 }

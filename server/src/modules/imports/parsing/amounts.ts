@@ -15,7 +15,7 @@ export interface AmountReadings {
 
 const AMOUNT = /^(\D*?)([.,]?\d(?:[\d.,]*\d)?(?:e[+-]?\d{1,2})?)(\D*)$/i;
 const IGNORED_CHARACTERS = /[\s'’]/g;
-const NEGATIVE_SIGN = /[-−–(]/;
+const MINUS_SIGN = /[-−–]/;
 const SIGN_CHARACTERS = /[-−–+().,]/g;
 
 /** The Swiss and German `12.-` and `12,-` stand for a whole amount, not a negative one. */
@@ -51,7 +51,7 @@ export function parseAmountReadings(cell: Cell): AmountReadings | null {
       '.': parseDecimalPointNumber(digits),
       ',': parseDecimalPointNumber(decimalCommaDigits),
     },
-    isNegative: NEGATIVE_SIGN.test(prefix + suffix),
+    isNegative: MINUS_SIGN.test(prefix + suffix) || (prefix.includes('(') && suffix.includes(')')),
     currencyText: (prefix + suffix).replace(SIGN_CHARACTERS, ''),
   };
 }
@@ -61,19 +61,21 @@ export function findDecimalSeparator(
   column: readonly (AmountReadings | null)[],
 ): DecimalSeparator | undefined {
   const separators = DECIMAL_SEPARATORS.filter((separator) =>
-    column.some((readings) => readings?.values[separator] && !isValidBothWays(readings)),
+    column.some((readings) => readings?.values[separator] && !isValidWithEitherSeparator(readings)),
   );
   return separators.length === 1 ? separators[0] : undefined;
 }
 
-function isValidBothWays({ values }: AmountReadings): boolean {
+function isValidWithEitherSeparator({ values }: AmountReadings): boolean {
   return values['.'] !== null && values[','] !== null;
 }
 
 /** True for `1,250` and `1.250`. */
 export function isAmbiguousAmount(readings: AmountReadings | null): boolean {
   return (
-    readings !== null && isValidBothWays(readings) && readings.values['.'] !== readings.values[',']
+    readings !== null &&
+    isValidWithEitherSeparator(readings) &&
+    readings.values['.'] !== readings.values[',']
   );
 }
 

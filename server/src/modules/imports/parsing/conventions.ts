@@ -70,18 +70,18 @@ function findAmountAmbiguity(
   };
 }
 
-/** Whatever `answers` leaves open comes from the file's unambiguous cells, else is an `ambiguity`. */
+/** A convention that `options` omits comes from the file's unambiguous cells, else is an `ambiguity`. */
 export function inferConventions(
   rows: readonly SourceRow[],
   format: Format,
   ledgerCurrency: CurrencyCode,
-  answers: Partial<Conventions>,
+  options: Partial<Conventions>,
 ): { conventions: Conventions; ambiguity: Ambiguity | null } {
-  const dateOrders = answers.dateOrder
-    ? [answers.dateOrder]
+  const dateOrders = options.dateOrder
+    ? [options.dateOrder]
     : listPlausibleDateOrders(rows.map(({ date }) => date));
   const decimalSeparator =
-    answers.decimalSeparator ??
+    options.decimalSeparator ??
     findDecimalSeparator(rows.flatMap(({ amount, convertedAmount }) => [amount, convertedAmount]));
   const amountAmbiguity = decimalSeparator
     ? null
@@ -91,7 +91,7 @@ export function inferConventions(
     conventions: {
       dateOrder: dateOrders[0] ?? 'ymd',
       decimalSeparator,
-      expenseSign: answers.expenseSign ?? format.expenseSign ?? findMajoritySign(rows),
+      expenseSign: options.expenseSign ?? format.expenseSign ?? findMajoritySign(rows),
     },
     ambiguity: findDateAmbiguity(rows, dateOrders) ?? amountAmbiguity,
   };

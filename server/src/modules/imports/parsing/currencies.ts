@@ -34,6 +34,9 @@ const CURRENCIES_BY_SPELLING = new Map<string, CurrencyCode[]>([
 
 const ISO_CURRENCY_CODES = new Set(Intl.supportedValuesOf('currency'));
 
+/** Korean sheets can count in units of 1,000 or 10,000 won. */
+const SCALED_UNIT = /[천만]\s*원/;
+
 /** A shared sign such as `$` means `likelyCurrency` when that currency uses it. */
 export function parseCurrency(text: string, likelyCurrency: CurrencyCode): CurrencyCode | null {
   const spelling = text.normalize('NFKC').replace(/[\s.]/g, '').toUpperCase();
@@ -46,6 +49,7 @@ export function parseHeaderCurrency(
   header: Cell,
   ledgerCurrency: CurrencyCode,
 ): CurrencyCode | null {
+  if (SCALED_UNIT.test(String(header))) return null;
   const code = String(header)
     .split(/[^A-Za-z]/)
     .find((word) => ISO_CURRENCY_CODES.has(word));

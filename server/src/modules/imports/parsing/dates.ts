@@ -12,6 +12,10 @@ export type DateReadings = Record<DateOrder, string | null>;
 const MONTH_NAME = /\b(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*/;
 const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const TIME_OF_DAY = /t?\d{1,2}:\d{2}(:\d{2}([.,]\d+)?)?(\s*(z|utc|gmt)?[+-]\d{2}:?\d{0,2}\b)?/;
+/** `10 am` and `15시 30분`, but not the day in `07/21 pm 3:05`. */
+const TIME_WITH_UNIT = /\b\d{1,2} ?([ap]m\b(?! ?\d{1,2}:)|시|분|초)/;
+const ANY_TIME = new RegExp(`${TIME_OF_DAY.source}|${TIME_WITH_UNIT.source}`, 'g');
+const NUMERIC_DATE = /\d+[/.-]\d+[/.-]\d+/;
 const COMPACT_DATE = /^(\d{4})(\d{2})(\d{2})$/;
 const SERIAL_DATE = /^\d{5}([.,]\d+)?$/;
 const SERIAL_DATE_EPOCH = '1899-12-30';
@@ -35,12 +39,13 @@ function createUnambiguousReadings(date: string | null): DateReadings {
 
 /** The date is taken as written: a time of day or a UTC offset never moves it. */
 export function parseDateReadings(cell: Cell): DateReadings {
-  const text = String(cell).toLowerCase().replace(TIME_OF_DAY, ' ').trim();
+  const text = String(cell).toLowerCase().replace(ANY_TIME, ' ').trim();
   if (SERIAL_DATE.test(text)) {
     return createUnambiguousReadings(addDaysToDate(SERIAL_DATE_EPOCH, Number.parseInt(text, 10)));
   }
   const [first = '', second, third] = text.replace(COMPACT_DATE, '$1-$2-$3').match(/\d+/g) ?? [];
-  const monthPrefix = MONTH_NAME.exec(text)?.[1];
+  // Beside a numeric date, `mar.` is Tuesday in French or Spanish.
+  const monthPrefix = NUMERIC_DATE.test(text) ? undefined : MONTH_NAME.exec(text)?.[1];
   if (monthPrefix !== undefined) {
     const month = String(MONTH_PREFIXES.indexOf(monthPrefix) + 1);
     return createUnambiguousReadings(

@@ -19,23 +19,32 @@ export interface SourceRow extends TableRow {
   currency: CurrencyCode | null;
 }
 
+const GROUPED_AMOUNT = /^\D*\d{1,3},\d{3}(\.\d+)?$/;
 const TOTAL_LABEL = /^((grand|sub)?total|sum$|합계|총계|총합|소계)/;
 
 function getCell({ cells }: TableRow, index: number | undefined): Cell {
   return index === undefined ? '' : (cells[index] ?? '');
 }
 
+/** An unquoted `4,500` shifts the cells after it, and would read as 4. */
+function hasShiftedCells({ cells }: TableRow, { headerCells, mapping }: Layout): boolean {
+  if (headerCells.length <= 1 || cells.length <= headerCells.length) return false;
+  const amountIndex = mapping.amount ?? 0;
+  return (
+    cells.slice(headerCells.length).some(Boolean) ||
+    GROUPED_AMOUNT.test(cells.slice(amountIndex, amountIndex + 2).join(','))
+  );
+}
+
 function findStructuralSkipReason(
-  { cells }: TableRow,
+  row: TableRow,
   date: DateReadings,
-  { headerCells }: Layout,
+  layout: Layout,
 ): SkipReason | null {
-  if (Object.values(date).some((reading) => reading !== null)) {
-    // An unquoted `4,500` shifts the cells after it, and would read as 4.
-    const hasExtraCells = headerCells.length > 1 && cells.slice(headerCells.length).some(Boolean);
-    return hasExtraCells ? 'extra_cells' : null;
-  }
-  if (cells.every((cell, index) => cell === headerCells[index])) return 'header';
+  if (Object.values(date).some((reading) => reading !== null))
+    return hasShiftedCells(row, layout) ? 'extra_cells' : null;
+  const { cells } = row;
+  if (cells.every((cell, index) => cell === layout.headerCells[index])) return 'header';
   return cells.some((cell) => TOTAL_LABEL.test(normalizeLabel(cell))) ? 'total' : null;
 }
 
