@@ -25,17 +25,17 @@ export interface SeedLedger {
   getAuthor: (purchase: Purchase) => User;
 }
 
-/** A picture is uploaded once per author and shared by its expenses, which keeps seeding short. */
-async function uploadPicture(
+/** An image is uploaded once per author and shared by its expenses, which keeps seeding short. */
+async function uploadImage(
   dependencies: Dependencies,
   author: User,
-  { categoryKey, note, loadPicture }: Purchase,
+  { categoryKey, note, loadImage }: Purchase,
 ): Promise<MediaInput | null> {
-  if (!loadPicture) return null;
+  if (!loadImage) return null;
   return runInStagingDirectory(dependencies.config.mediaDirectory, async (stagingDirectory) => {
     const id = createSeedId(`${author.email}/${categoryKey}/${note}`);
-    const filePath = join(stagingDirectory, 'picture');
-    await writeFile(filePath, await loadPicture());
+    const filePath = join(stagingDirectory, 'image');
+    await writeFile(filePath, await loadImage());
     const { key } = await uploadMedia(dependencies, author.id, {
       id,
       stagingDirectory,
@@ -62,8 +62,8 @@ export async function createExpenses(
 ): Promise<void> {
   const getCategoryId = await loadCategoryIdLookup(dependencies.db, ledgerId);
   const purchases = [...new Set(timeline.map(({ purchase }) => purchase))];
-  const pictures = await Promise.all(
-    purchases.map((purchase) => uploadPicture(dependencies, getAuthor(purchase), purchase)),
+  const images = await Promise.all(
+    purchases.map((purchase) => uploadImage(dependencies, getAuthor(purchase), purchase)),
   );
 
   for (const author of new Set(purchases.map(getAuthor))) {
@@ -80,7 +80,7 @@ export async function createExpenses(
         date,
         note,
         isFixed: false,
-        media: pictures[purchases.indexOf(purchase)],
+        media: images[purchases.indexOf(purchase)],
         createdAt: getCreatedAt(entry, timeline, dependencies.clock.getNow()),
         ...place,
       };

@@ -12,7 +12,7 @@ import type { Dependencies } from '../../src/dependencies';
 import { saveBudget } from '../../src/modules/budgets/service';
 import { createGroup, regenerateInviteCode } from '../../src/modules/groups/service';
 import { addMember } from '../../src/modules/ledgers/service';
-import { createRule, generateRule } from '../../src/modules/recurring/service';
+import { createRule, generateRuleOccurrences } from '../../src/modules/recurring/service';
 import { createSeedId, loadCategoryIdLookup } from './ids';
 
 interface RuleTemplate {
@@ -54,10 +54,10 @@ const RULES: RuleTemplate[] = [
 /** Creates the group with its member, rules and budget, and returns its id. */
 export function createHousehold(
   { db, clock }: Dependencies,
-  people: Record<RuleTemplate['author'], User>,
+  usersByRole: Record<RuleTemplate['author'], User>,
   { from, to }: DateRange,
 ): Promise<string> {
-  const { owner, member } = people;
+  const { owner, member } = usersByRole;
   const now = clock.getNow();
   const createdAt = parseLocalDate(from);
   return db.transaction(async (tx) => {
@@ -81,8 +81,8 @@ export function createHousehold(
         startDate: addDaysToDate(from, dayOfMonth - 1),
         isFixed: true,
       };
-      await createRule(tx, people[author], rule, now);
-      await generateRule(tx, people[author].id, rule.id, to, now);
+      await createRule(tx, usersByRole[author], rule, now);
+      await generateRuleOccurrences(tx, usersByRole[author].id, rule.id, to, now);
     }
 
     await saveBudget(tx, owner.id, {

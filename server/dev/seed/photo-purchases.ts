@@ -17,8 +17,8 @@ export async function listPhotoPurchases(photoDirectory: string): Promise<Purcha
     const templates = DRAWN_PURCHASES.filter((purchase) => purchase.categoryKey === categoryKey);
     const template = templates[index % templates.length];
     if (!template) return [];
-    const loadPicture = (): Promise<Buffer> => readFile(join(photoDirectory, fileName));
-    return { ...template, note: formatNote(description), loadPicture };
+    const loadImage = (): Promise<Buffer> => readFile(join(photoDirectory, fileName));
+    return { ...template, note: formatNote(description), loadImage };
   });
   if (purchases.length === 0) {
     throw new Error(`SEED_PHOTO_DIRECTORY ${photoDirectory} has no file named like cafe-latte.jpg`);

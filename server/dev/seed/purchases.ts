@@ -29,7 +29,7 @@ export interface Purchase {
   amount: string;
   currency: CurrencyCode;
   place?: Place;
-  loadPicture?: () => Promise<Buffer>;
+  loadImage?: () => Promise<Buffer>;
 }
 
 const PLACES = {
@@ -82,11 +82,11 @@ export const DRAWN_PURCHASES: Purchase[] = DRAWN_PURCHASE_ROWS.map(
     amount,
     currency: 'KRW',
     place,
-    loadPicture: () => renderDrawing(drawing),
+    loadImage: () => renderDrawing(drawing),
   }),
 );
 
-export const PURCHASES_WITHOUT_PICTURE: Purchase[] = [
+export const PURCHASES_WITHOUT_IMAGE: Purchase[] = [
   { categoryKey: 'transport', note: 'Transit card top-up', amount: '20000', currency: 'KRW' },
   {
     categoryKey: 'cafe',

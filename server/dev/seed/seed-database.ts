@@ -23,7 +23,7 @@ import { createTimeline, HOUSEHOLD_DAY_PATTERN, PERSONAL_DAY_PATTERN } from './t
 
 const PAST_MONTH_COUNT = 3;
 const TRIAL_HOURS_LEFT = 5 * 24;
-const PERSONAL_PICTURE_COUNT = 5;
+const PERSONAL_IMAGE_COUNT = 5;
 
 const SAMPLE_RATES = [
   { pair: 'USD/KRW', rate: '1350' },
@@ -43,11 +43,7 @@ async function createPersonalExpenses(
   await createExpenses(dependencies, {
     id: getFirstRow(ledgers.filter(({ kind }) => kind === 'personal')).id,
     name: `personal/${user.email}`,
-    timeline: createTimeline(
-      range,
-      PERSONAL_DAY_PATTERN,
-      purchases.slice(0, PERSONAL_PICTURE_COUNT),
-    ),
+    timeline: createTimeline(range, PERSONAL_DAY_PATTERN, purchases.slice(0, PERSONAL_IMAGE_COUNT)),
     getAuthor: () => user,
   });
 }

@@ -1,5 +1,5 @@
 import { addDaysToDate, type DateRange } from '@daytile/domain/dates';
-import { type Purchase, PURCHASES_WITHOUT_PICTURE } from './purchases';
+import { type Purchase, PURCHASES_WITHOUT_IMAGE } from './purchases';
 
 export interface TimelineEntry {
   date: string;
@@ -7,8 +7,8 @@ export interface TimelineEntry {
 }
 
 /**
- * One string a day, counting back from the last: `p` is a purchase with a picture, `n` one with no
- * picture. The length is no multiple of 7, so the calendar shows no columns.
+ * One string a day, counting back from the last: `p` is a purchase with an image, `n` one with no
+ * image. The length is no multiple of 7, so the calendar shows no columns.
  */
 export const HOUSEHOLD_DAY_PATTERN = [
   'ppn',
@@ -40,14 +40,17 @@ function* iterateCyclically(purchases: readonly Purchase[]): Generator<Purchase,
 export function createTimeline(
   { from, to }: DateRange,
   dayPattern: readonly string[],
-  picturedPurchases: readonly Purchase[],
+  purchasesWithImage: readonly Purchase[],
 ): TimelineEntry[] {
-  const pictured = iterateCyclically(picturedPurchases);
-  const unpictured = iterateCyclically(PURCHASES_WITHOUT_PICTURE);
+  const withImageIterator = iterateCyclically(purchasesWithImage);
+  const withoutImageIterator = iterateCyclically(PURCHASES_WITHOUT_IMAGE);
   const entries: TimelineEntry[] = [];
   for (let index = 0, date = to; date >= from; index += 1, date = addDaysToDate(date, -1)) {
     for (const kind of dayPattern[index % dayPattern.length] ?? '') {
-      entries.push({ date, purchase: (kind === 'p' ? pictured : unpictured).next().value });
+      entries.push({
+        date,
+        purchase: (kind === 'p' ? withImageIterator : withoutImageIterator).next().value,
+      });
     }
   }
   return entries;

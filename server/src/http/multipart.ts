@@ -1,6 +1,7 @@
 import type { Request, Response } from 'express';
 import multer, { type StorageEngine } from 'multer';
 import { z } from 'zod';
+import { isSystemError } from '../system-error';
 import { ApiError } from './api-error';
 import { runMiddleware } from './input';
 
@@ -19,10 +20,6 @@ interface MultipartOptions {
 }
 
 type UploadedFile = Express.Multer.File;
-
-export function isSystemError(error: unknown): error is NodeJS.ErrnoException {
-  return error instanceof Error && 'syscall' in error;
-}
 
 /** Returns the file parts by field name, and leaves the text fields in `request.body`. */
 export async function readMultipartFiles(

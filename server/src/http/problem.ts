@@ -7,16 +7,7 @@ import { ApiError } from './api-error';
 const DATABASE_RETRY_AFTER_SEC = 2;
 
 /** RFC 9457 problem details. */
-export interface Problem {
-  type: string;
-  title: string;
-  status: number;
-  detail: string;
-  code: string;
-  retryAfterSec?: number;
-}
-
-export function createProblem({ status, code, message, retryAfterSec }: ApiError): Problem {
+function createProblem({ status, code, message, retryAfterSec }: ApiError): object {
   const title = STATUS_CODES[status] ?? 'Error';
   return { type: 'about:blank', title, status, detail: message, code, retryAfterSec };
 }

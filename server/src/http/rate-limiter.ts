@@ -17,10 +17,9 @@ export interface RateLimit {
 
 /** Uses its own pooled connection and the system time: call it outside a transaction. */
 export interface RateLimiter {
-  /** Counts an attempt and returns how many remain; throws 429 when none was left. */
-  consumeAttempt(limit: RateLimit, key: string | undefined): Promise<number>;
-  refundAttempt(limit: RateLimit, key: string | undefined): Promise<void>;
-  blockKey(limit: RateLimit, key: string | undefined, durationSec: number): Promise<void>;
+  /** Counts an attempt and throws 429 when it exceeds the limit. */
+  consumeAttempt(limit: RateLimit, key: string | undefined): Promise<void>;
+  decrementAttemptCount(limit: RateLimit, key: string | undefined): Promise<void>;
   resetKey(limit: RateLimit, key: string | undefined): Promise<void>;
 }
 
@@ -77,16 +76,12 @@ export function createRateLimiter(pool: pg.Pool, addressFactor: number): RateLim
 
   return {
     async consumeAttempt(limit, key) {
-      const { remainingPoints } = await createStore(limit)
+      await createStore(limit)
         .consume(getStorageKey(limit, key))
         .catch((rejection: unknown) => throwRateLimitError(rejection, limit));
-      return remainingPoints;
     },
-    async refundAttempt(limit, key) {
+    async decrementAttemptCount(limit, key) {
       await createStore(limit).reward(getStorageKey(limit, key));
-    },
-    async blockKey(limit, key, durationSec) {
-      await createStore(limit).block(getStorageKey(limit, key), durationSec);
     },
     async resetKey(limit, key) {
       await createStore(limit).delete(getStorageKey(limit, key));

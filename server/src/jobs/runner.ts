@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { parseCronItems, run, runOnce, type RunnerOptions, type Task } from 'graphile-worker';
+import { parseCronItems, run, type RunnerOptions, type Task } from 'graphile-worker';
 import type { Dependencies } from '../dependencies';
 import { describeError } from '../logger';
 import type { Job } from './job';
@@ -22,7 +22,7 @@ function createTask(job: Job, dependencies: Dependencies): Task {
   };
 }
 
-function getRunnerOptions(dependencies: Dependencies): RunnerOptions {
+export function getRunnerOptions(dependencies: Dependencies): RunnerOptions {
   return {
     pgPool: dependencies.pool,
     logger: createWorkerLogger(dependencies.logger),
@@ -58,9 +58,4 @@ export async function runJobsUntilShutdown(dependencies: Dependencies): Promise<
     );
     await sleep(RESTART_DELAY_MS, undefined, { signal: shutdownSignal }).catch(() => undefined);
   }
-}
-
-/** Runs every queued job that is due, then returns. */
-export function runDueJobs(dependencies: Dependencies): Promise<void> {
-  return runOnce(getRunnerOptions(dependencies));
 }

@@ -1,11 +1,10 @@
 import type { Test } from 'supertest';
 import { expect, test } from 'vitest';
 import type { ReceivedMail } from '../../dev/smtp-inbox';
-import { runDueJobs } from '../../src/jobs/runner';
 import { createLogger } from '../../src/logger';
 import { signInWithEmail } from '../../src/modules/auth/email';
 import { createSession } from '../../src/modules/auth/sessions';
-import { retryFailedJobs } from '../support/jobs';
+import { retryFailedJobs, runDueJobs } from '../support/jobs';
 import {
   createUniqueEmail,
   refreshTokens,

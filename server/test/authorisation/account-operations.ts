@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { ApiClient } from '../support/api-client';
+import { createUniqueEmail } from '../support/sessions';
 import { allowAnyone, allowUsers, type OperationRow, type Policy } from './policies';
 
 const PKCE_VALUE = 'a'.repeat(43);
@@ -17,10 +18,6 @@ function createFormRow(policy: Policy, path: string, fields: object): OperationR
   return { policy, prepare: () => (actor) => actor.post(path).type('form').send(fields) };
 }
 
-function createEmail(): string {
-  return `${randomUUID()}@example.com`;
-}
-
 /**
  * Operations that name no ledger. A bearer token does not replace the credential in a public
  * operation's input, so an invalid credential is refused to every role.
@@ -30,7 +27,7 @@ export const ACCOUNT_OPERATIONS: Record<string, OperationRow> = {
   pingServer: createRow(allowAnyone(204), 'get', '/health/ping'),
   authenticateWithEmail: createRow(allowAnyone(401), 'post', '/auth/email', () => ({
     intent: 'sign-in',
-    email: createEmail(),
+    email: createUniqueEmail(),
     password: 'wrong-password',
   })),
   refreshSession: createRow(allowAnyone(401), 'post', '/auth/refresh', () => ({
@@ -40,7 +37,7 @@ export const ACCOUNT_OPERATIONS: Record<string, OperationRow> = {
     refreshToken: 'invalid',
   })),
   requestPasswordReset: createRow(allowAnyone(204), 'post', '/auth/reset', () => ({
-    email: createEmail(),
+    email: createUniqueEmail(),
   })),
   getPasswordResetForm: createRow(allowAnyone(200), 'get', '/auth/reset/form?token=invalid'),
   submitPasswordResetForm: createFormRow(allowAnyone(200), '/auth/reset/form', {

@@ -1,7 +1,5 @@
-import type { Test } from 'supertest';
 import { importSchema } from '../../src/modules/imports/schemas';
-import type { ApiClient } from '../support/api-client';
-import { createCsv } from '../support/import-files';
+import { createCsv, postImportFile } from '../support/import-files';
 import { createExpense } from '../support/ledger-fixtures';
 import { createJpeg, postMedia, uploadPhoto } from '../support/media-files';
 import {
@@ -12,10 +10,7 @@ import {
   type OperationRow,
 } from './policies';
 
-function postCsv(client: ApiClient, path: string, ledgerId: string): Test {
-  const file = createCsv('date,amount,note', '2026-05-01,4500,Latte');
-  return client.post(path).field('ledgerId', ledgerId).attach('file', file, 'expenses.csv');
-}
+const CSV_FILE = createCsv('date,amount,note', '2026-05-01,4500,Latte');
 
 export const FILE_OPERATIONS: Record<string, OperationRow> = {
   uploadMedia: {
@@ -39,14 +34,14 @@ export const FILE_OPERATIONS: Record<string, OperationRow> = {
     prepare:
       ({ ledger }) =>
       (actor) =>
-        postCsv(actor, '/imports/preview', ledger.id),
+        postImportFile(actor, '/imports/preview', ledger, CSV_FILE),
   },
   confirmImport: {
     policy: requireAccess(allowMembers(201)),
     prepare:
       ({ ledger }) =>
       (actor) =>
-        postCsv(actor, '/imports', ledger.id),
+        postImportFile(actor, '/imports', ledger, CSV_FILE),
   },
   listImports: {
     policy: allowMembers(200),
@@ -58,7 +53,9 @@ export const FILE_OPERATIONS: Record<string, OperationRow> = {
   undoImport: {
     policy: allowAuthorAndOwner(204),
     async prepare({ ledger, author }) {
-      const { id } = importSchema.parse((await postCsv(author, '/imports', ledger.id)).body);
+      const { id } = importSchema.parse(
+        (await postImportFile(author, '/imports', ledger, CSV_FILE)).body,
+      );
       return (actor) => actor.delete(`/imports/${id}`);
     },
   },

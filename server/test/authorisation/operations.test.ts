@@ -1,6 +1,5 @@
 import { describe, expect, test } from 'vitest';
 import openApiDocument from '../../openapi.json' with { type: 'json' };
-import { createLogger } from '../../src/logger';
 import { fetchChanges, fetchLedger } from '../support/ledger-fixtures';
 import { setUpTestServer } from '../support/test-server';
 import { ACCOUNT_OPERATIONS } from './account-operations';
@@ -13,8 +12,7 @@ import {
 } from './ledger-operations';
 import { createActor, createScenario, ROLES, type Scenario } from './scenario';
 
-// An unconfigured provider answers 501, which is logged as an error.
-const server = await setUpTestServer({ logger: createLogger('silent') });
+const server = await setUpTestServer();
 
 const ROWS_BY_OPERATION_ID = {
   ...ACCOUNT_OPERATIONS,

@@ -47,22 +47,32 @@ test('shows the user as a departed member without a name', async () => {
   });
 });
 
-test('sends the group expenses again without media or coordinates, and pauses the rules', async () => {
+test('sends the group expenses again without media or coordinates', async () => {
   const { owner, member, ledger } = await createGroupFixture(server);
   const expense = await createExpense(member, ledger, {
     media: await uploadPhoto(member),
     lat: 1,
     lng: 2,
   });
-  await createRule(member, ledger);
   const { cursor } = await fetchChanges(owner, ledger);
 
   await member.delete('/profile').expect(204);
 
   expect(await fetchChanges(owner, ledger, { cursor })).toMatchObject({
     expenses: [{ ...expense, media: null, lat: null, lng: null }],
-    recurring: [{ paused: true }],
   });
+});
+
+test("pauses the user's rules", async () => {
+  const { owner, member, ledger } = await createGroupFixture(server);
+  await createRule(member, ledger);
+  const { cursor } = await fetchChanges(owner, ledger);
+
+  await member.delete('/profile').expect(204);
+
+  expect((await fetchChanges(owner, ledger, { cursor })).recurring).toMatchObject([
+    { paused: true },
+  ]);
 });
 
 test('erases coordinates in a group that the user left earlier', async () => {

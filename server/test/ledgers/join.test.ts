@@ -82,7 +82,10 @@ describe('joining', () => {
 });
 
 describe('invite codes', () => {
-  async function drawCodes(ledgerId: string, codes: (string | null)[]): Promise<void> {
+  async function replaceCodeWithCandidates(
+    ledgerId: string,
+    codes: (string | null)[],
+  ): Promise<void> {
     const { db, clock } = server.dependencies;
     await db.transaction((tx) =>
       replaceInviteCode(tx, ledgerId, clock.getNow(), () => codes.shift() ?? ''),
@@ -113,7 +116,7 @@ describe('invite codes', () => {
     const [firstGroup, secondGroup] = [await createGroup(owner), await createGroup(owner)];
     const unusedCode = await createUnknownCode(owner);
 
-    await drawCodes(secondGroup.id, [firstGroup.inviteCode, unusedCode]);
+    await replaceCodeWithCandidates(secondGroup.id, [firstGroup.inviteCode, unusedCode]);
 
     expect((await fetchLedger(owner, secondGroup)).inviteCode).toBe(unusedCode);
   });
@@ -123,7 +126,7 @@ describe('invite codes', () => {
     const [firstGroup, secondGroup] = [await createGroup(owner), await createGroup(owner)];
     server.clock.advanceBy({ days: 7 });
 
-    await drawCodes(secondGroup.id, [firstGroup.inviteCode]);
+    await replaceCodeWithCandidates(secondGroup.id, [firstGroup.inviteCode]);
 
     expect((await fetchLedger(owner, secondGroup)).inviteCode).toBe(firstGroup.inviteCode);
   });

@@ -2,9 +2,9 @@ import type { Test } from 'supertest';
 import { expect, onTestFinished, test } from 'vitest';
 import { createTemporaryDatabase } from '../../dev/database';
 import type { Environment } from '../../src/config';
-import { runDueJobs } from '../../src/jobs/runner';
 import { AUTH_ADDRESS_LIMIT } from '../../src/modules/auth/rate-limits';
 import { createApiClient } from '../support/api-client';
+import { runDueJobs } from '../support/jobs';
 import { describeResponse, postJoin } from '../support/ledger-fixtures';
 import { createUniqueEmail, refreshTokens, signIn, signUp } from '../support/sessions';
 import { setUpTestServer, startTestServer, type TestServer } from '../support/test-server';
@@ -19,9 +19,12 @@ async function startInstance(environment: Environment = {}): Promise<TestServer>
   return instance;
 }
 
-async function blockAddress({ dependencies }: TestServer, address: string): Promise<void> {
-  await dependencies.rateLimiter.blockKey(AUTH_ADDRESS_LIMIT, address, 60);
-  onTestFinished(() => dependencies.rateLimiter.resetKey(AUTH_ADDRESS_LIMIT, address));
+async function exhaustAddressLimit({ dependencies }: TestServer, address: string): Promise<void> {
+  const { rateLimiter } = dependencies;
+  await rateLimiter.resetKey(AUTH_ADDRESS_LIMIT, address);
+  for (let index = 0; index < AUTH_ADDRESS_LIMIT.maxAttemptCount; index += 1)
+    await rateLimiter.consumeAttempt(AUTH_ADDRESS_LIMIT, address);
+  onTestFinished(() => rateLimiter.resetKey(AUTH_ADDRESS_LIMIT, address));
 }
 
 function signInFrom(server: TestServer, forwardedFor: string): Test {
@@ -79,9 +82,10 @@ test('a job runs on one instance only', async () => {
 });
 
 test('without a trusted proxy, X-Forwarded-For is ignored', async () => {
-  await blockAddress(first, '127.0.0.1');
+  const instance = await startInstance({ ADDRESS_RATE_LIMIT_FACTOR: '1' });
+  await exhaustAddressLimit(instance, '127.0.0.1');
 
-  const response = await signInFrom(first, '203.0.113.7');
+  const response = await signInFrom(instance, '203.0.113.7');
 
   expect(response.status).toBe(429);
 });
@@ -93,8 +97,11 @@ test.each([
   ['2001:db8:0:1::1', '2001:db8:0:1::2', 429],
   ['2001:db8:0:1::1', '2001:db8:0:2::1', 401],
 ])('behind one proxy with %s blocked, "%s" gets %i', async (address, forwardedFor, expected) => {
-  const instance = await startInstance({ TRUSTED_PROXY_COUNT: '1' });
-  await blockAddress(instance, address);
+  const instance = await startInstance({
+    TRUSTED_PROXY_COUNT: '1',
+    ADDRESS_RATE_LIMIT_FACTOR: '1',
+  });
+  await exhaustAddressLimit(instance, address);
 
   const response = await signInFrom(instance, forwardedFor);
 

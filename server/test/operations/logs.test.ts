@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { users } from '../../src/db/schema/users';
-import { runDueJobs } from '../../src/jobs/runner';
 import { createLogger } from '../../src/logger';
+import { runDueJobs } from '../support/jobs';
 import { createExpenseInput, createPersonalFixture } from '../support/ledger-fixtures';
 import {
   createUniqueEmail,

@@ -19,32 +19,32 @@ import { signUpAndOnboard } from '../support/sessions';
 const database = await createTemporaryDatabase();
 afterAll(database.drop);
 const { mainPath, environment } = await setUpRelease(database.url);
-const survivor = await startProductionServer(mainPath, environment);
-afterAll(() => survivor.stop());
+const otherInstance = await startProductionServer(mainPath, environment);
+afterAll(() => otherInstance.stop());
 
 interface Fixture {
   /** The instance that the test terminates. */
   instance: ProductionServer;
   userOnInstance: ApiClient;
-  userOnSurvivor: ApiClient;
+  userOnOtherInstance: ApiClient;
   ledger: TestLedger;
 }
 
 async function createFixture(): Promise<Fixture> {
   const instance = await startProductionServer(mainPath, environment);
   onTestFinished(async () => void (await instance.stop('SIGKILL')));
-  const account = await signUpAndOnboard(survivor);
+  const account = await signUpAndOnboard(otherInstance);
   return {
     instance,
     userOnInstance: createApiClient(instance.url, account.accessToken),
-    userOnSurvivor: account,
+    userOnOtherInstance: account,
     ledger: await fetchPersonalLedger(account),
   };
 }
 
 /** One creation and one deletion: without its key, a repeated deletion would get 404. */
-async function createBatch({ userOnSurvivor, ledger }: Fixture): Promise<object[]> {
-  const { id } = await createExpense(userOnSurvivor, ledger, { note: 'old' });
+async function createBatch({ userOnOtherInstance, ledger }: Fixture): Promise<object[]> {
+  const { id } = await createExpense(userOnOtherInstance, ledger, { note: 'old' });
   const expense = createExpenseInput(ledger, { note: 'new' });
   return [
     { type: 'create', idempotencyKey: randomUUID(), expense },
@@ -52,8 +52,8 @@ async function createBatch({ userOnSurvivor, ledger }: Fixture): Promise<object[
   ];
 }
 
-async function fetchNotes({ userOnSurvivor, ledger }: Fixture): Promise<(string | null)[]> {
-  return (await fetchExpenses(userOnSurvivor, ledger)).map(({ note }) => note);
+async function fetchNotes({ userOnOtherInstance, ledger }: Fixture): Promise<(string | null)[]> {
+  return (await fetchExpenses(userOnOtherInstance, ledger)).map(({ note }) => note);
 }
 
 async function killDuringRequest(
@@ -87,7 +87,7 @@ test('a batch killed before its commit leaves nothing, and its replay applies on
 
   await killDuringRequest(fixture, lock, postBatch(fixture.userOnInstance, batch));
   const notesAfterKill = await fetchNotes(fixture);
-  const outcomes = await postBatch(fixture.userOnSurvivor, batch);
+  const outcomes = await postBatch(fixture.userOnOtherInstance, batch);
 
   expect(notesAfterKill).toEqual(['old']);
   expect(outcomes).toMatchObject([{ status: 201 }, { status: 204 }]);
@@ -101,7 +101,7 @@ test('a batch killed during its commit is stored, and its replay reports success
 
   await killDuringRequest(fixture, lock, postBatch(fixture.userOnInstance, batch));
   await expect.poll(() => fetchNotes(fixture), { timeout: 20_000 }).toEqual(['new']);
-  const outcomes = await postBatch(fixture.userOnSurvivor, batch);
+  const outcomes = await postBatch(fixture.userOnOtherInstance, batch);
 
   expect(outcomes).toMatchObject([{ status: 201 }, { status: 204 }]);
   expect(await fetchNotes(fixture)).toEqual(['new']);
@@ -109,14 +109,14 @@ test('a batch killed during its commit is stored, and its replay reports success
 
 test('an upload killed before its files are in place is not served until its retry', async () => {
   const fixture = await createFixture();
-  const { userOnInstance, userOnSurvivor } = fixture;
+  const { userOnInstance, userOnOtherInstance } = fixture;
   const id = randomUUID();
   const lock = await holdLock(database.url, 'LOCK TABLE media IN SHARE MODE');
 
   await killDuringRequest(fixture, lock, postMedia(userOnInstance, await createJpeg(), id));
-  const afterKill = await userOnSurvivor.get(`/media/${id}.jpg`);
-  await uploadPhoto(userOnSurvivor, id);
-  const afterRetry = await userOnSurvivor.get(`/media/${id}.jpg`);
+  const afterKill = await userOnOtherInstance.get(`/media/${id}.jpg`);
+  await uploadPhoto(userOnOtherInstance, id);
+  const afterRetry = await userOnOtherInstance.get(`/media/${id}.jpg`);
 
   expect([afterKill.status, afterRetry.status]).toEqual([404, 200]);
 });

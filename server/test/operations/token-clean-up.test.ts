@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { passwordResetTokens, signInAttempts } from '../../src/db/schema/auth';
 import { rateLimits } from '../../src/db/schema/rate-limits';
-import { runDueJobs } from '../../src/jobs/runner';
 import { deleteExpiredTokensJob } from '../../src/modules/auth/clean-up';
+import { runDueJobs } from '../support/jobs';
 import { authorizeLogin, setUpOidcTestServer } from '../support/oidc';
 import { signUp } from '../support/sessions';
 

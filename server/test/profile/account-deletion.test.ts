@@ -5,10 +5,9 @@ import { Events } from 'oauth2-mock-server';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import { ledgers } from '../../src/db/schema/ledgers';
 import { users, type OidcProviderName } from '../../src/db/schema/users';
-import { runDueJobs } from '../../src/jobs/runner';
 import { getUserDirectory } from '../../src/modules/media/storage';
 import { createApiClient } from '../support/api-client';
-import { retryFailedJobs } from '../support/jobs';
+import { retryFailedJobs, runDueJobs } from '../support/jobs';
 import { createExpense, createPersonalFixture, fetchExpenses } from '../support/ledger-fixtures';
 import { uploadPhoto } from '../support/media-files';
 import { setUpOidcTestServer, signInWithProvider } from '../support/oidc';
@@ -58,7 +57,16 @@ test('the address of a deleted account can sign up again', async () => {
   expect(profile.id).not.toBe(account.profile.id);
 });
 
-test('deletion removes the personal ledger and the media files', async () => {
+test('deletion removes the personal ledger', async () => {
+  const { user, ledger } = await createPersonalFixture(server);
+  await createExpense(user, ledger, { media: await uploadPhoto(user) });
+
+  await user.delete('/profile').expect(204);
+
+  expect(await db.$count(ledgers, eq(ledgers.id, ledger.id))).toBe(0);
+});
+
+test("deletion removes the user's media directory", async () => {
   const { user, ledger } = await createPersonalFixture(server);
   await createExpense(user, ledger, { media: await uploadPhoto(user) });
   const userDirectory = getUserDirectory(config.mediaDirectory, user.id);
@@ -66,7 +74,6 @@ test('deletion removes the personal ledger and the media files', async () => {
 
   await user.delete('/profile').expect(204);
 
-  expect(await db.$count(ledgers, eq(ledgers.id, ledger.id))).toBe(0);
   expect(existsSync(userDirectory)).toBe(false);
 });
 

@@ -1,6 +1,12 @@
+import { runOnce } from 'graphile-worker';
 import { vi } from 'vitest';
-import { runDueJobs } from '../../src/jobs/runner';
+import type { Dependencies } from '../../src/dependencies';
+import { getRunnerOptions } from '../../src/jobs/runner';
 import type { TestServer } from './test-server';
+
+export function runDueJobs(dependencies: Dependencies): Promise<void> {
+  return runOnce(getRunnerOptions(dependencies));
+}
 
 /** Skips the backoff of failed jobs and runs them again. */
 export async function retryFailedJobs({ dependencies }: TestServer): Promise<void> {

@@ -61,12 +61,8 @@ export async function findOrCreateUser(
 }
 
 /** Serialises changes to one account. The lock mode does not block rows that reference the user. */
-export async function lockUser(transaction: Transaction, userId: string): Promise<User> {
-  const [user] = await transaction
-    .select()
-    .from(users)
-    .where(eq(users.id, userId))
-    .for('no key update');
+export async function lockUser(tx: Transaction, userId: string): Promise<User> {
+  const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update');
   if (!user || user.deletedAt)
     throw new ApiError(401, 'unauthenticated', `user ${userId} has been deleted`);
   return user;

@@ -5,32 +5,32 @@ import { passwordResetTokens, sessions } from '../../db/schema/auth';
 import { users, type User } from '../../db/schema/users';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
-import { formatProfile } from '../profile/schemas';
+import { serializeProfile } from '../profile/schemas';
 import { lockUser } from './accounts';
 import type { Session } from './schemas';
 import { signTokenPair, verifyToken } from './tokens';
 
 export const SESSION_IDLE_DAY_COUNT = 180;
 
-async function formatSession(
+async function createSessionResponse(
   dependencies: Dependencies,
   { id, generation }: typeof sessions.$inferSelect,
   user: User,
 ): Promise<Session> {
   const tokens = await signTokenPair(dependencies, { sessionId: id, generation });
-  return { ...tokens, profile: formatProfile(user, dependencies.clock.getNow()) };
+  return { ...tokens, profile: serializeProfile(user, dependencies.clock.getNow()) };
 }
 
 export async function createSession(dependencies: Dependencies, user: User): Promise<Session> {
   const expiresAt = addDays(dependencies.clock.getNow(), SESSION_IDLE_DAY_COUNT);
-  const rows = await dependencies.db.transaction(async (transaction) => {
+  const rows = await dependencies.db.transaction(async (tx) => {
     // A sign-in that verified the old password during a reset must not outlive the reset.
-    const { passwordHash } = await lockUser(transaction, user.id);
+    const { passwordHash } = await lockUser(tx, user.id);
     if (passwordHash !== user.passwordHash)
       throw new ApiError(401, 'invalid_credentials', 'password changed during the sign-in');
-    return transaction.insert(sessions).values({ userId: user.id, expiresAt }).returning();
+    return tx.insert(sessions).values({ userId: user.id, expiresAt }).returning();
   });
-  return formatSession(dependencies, getFirstRow(rows), user);
+  return createSessionResponse(dependencies, getFirstRow(rows), user);
 }
 
 /**
@@ -59,7 +59,7 @@ export async function refreshSession(
       .returning();
     if (session) {
       const user = getFirstRow(await db.select().from(users).where(eq(users.id, session.userId)));
-      return formatSession(dependencies, session, user);
+      return createSessionResponse(dependencies, session, user);
     }
     await db.delete(sessions).where(eq(sessions.id, claims.sessionId));
   }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineRoute } from '../../http/route';
-import { formatProfile, profileSchema } from '../profile/schemas';
+import { serializeProfile, profileSchema } from '../profile/schemas';
 import { claimReceipt } from './service';
 
 const billingStatusSchema = profileSchema
@@ -16,7 +16,7 @@ export const billingRoutes = [
     summary: 'Get the plan and whether the server can verify purchases',
     response: billingStatusSchema,
     handle({ user, dependencies: { clock, purchaseVerifier } }) {
-      const { plan, trialEndsAt, planExpiresAt } = formatProfile(user, clock.getNow());
+      const { plan, trialEndsAt, planExpiresAt } = serializeProfile(user, clock.getNow());
       return { plan, trialEndsAt, planExpiresAt, canPurchase: purchaseVerifier !== null };
     },
   }),
@@ -34,7 +34,7 @@ export const billingRoutes = [
     },
     async handle({ user, body, dependencies }) {
       const updatedUser = await claimReceipt(dependencies, user.id, body.receipt);
-      return formatProfile(updatedUser, dependencies.clock.getNow());
+      return serializeProfile(updatedUser, dependencies.clock.getNow());
     },
   }),
 ];

@@ -23,9 +23,9 @@ export function recordPurchase(
 ): Promise<User> {
   const { transactionId } = purchase;
   const expiresAt = purchase.product === 'monthly' ? purchase.expiresAt : null;
-  return db.transaction(async (transaction) => {
-    await lockUser(transaction, userId);
-    const ownRows = await transaction
+  return db.transaction(async (tx) => {
+    await lockUser(tx, userId);
+    const ownRows = await tx
       .insert(purchases)
       .values({ transactionId, userId, expiresAt })
       .onConflictDoUpdate({
@@ -37,8 +37,8 @@ export function recordPurchase(
     if (ownRows.length === 0)
       throw new ApiError(409, 'purchase_already_claimed', 'receipt belongs to another account');
 
-    const allRows = await transaction.select().from(purchases).where(eq(purchases.userId, userId));
-    const userRows = await transaction
+    const allRows = await tx.select().from(purchases).where(eq(purchases.userId, userId));
+    const userRows = await tx
       .update(users)
       .set(derivePlan(allRows.map((row) => row.expiresAt)))
       .where(eq(users.id, userId))

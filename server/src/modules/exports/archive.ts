@@ -11,9 +11,9 @@ export type ArchiveFiles = Map<string, string>;
 export async function createArchiveStream(files: ArchiveFiles, logger: Logger): Promise<Readable> {
   const archive = new yazl.ZipFile();
   const output = new PassThrough();
-  const fail = (error: Error): void => void output.destroy(error);
+  const destroyOutput = (error: Error): void => void output.destroy(error);
   let currentFile: ReadStream | undefined;
-  archive.on('error', fail).outputStream.pipe(output);
+  archive.on('error', destroyOutput).outputStream.pipe(output);
   output.on('close', () => currentFile?.destroy());
 
   for (const [archivePath, diskPath] of files) {
@@ -25,7 +25,7 @@ export async function createArchiveStream(files: ArchiveFiles, logger: Logger): 
     // Photos and videos are compressed already.
     const options = { mtime: stats.mtime, size: stats.size, compress: false };
     archive.addReadStreamLazy(archivePath, options, (provideStream) => {
-      currentFile = createReadStream(diskPath).on('error', fail);
+      currentFile = createReadStream(diskPath).on('error', destroyOutput);
       provideStream(null, currentFile);
     });
   }

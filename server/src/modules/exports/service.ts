@@ -22,8 +22,8 @@ async function writeCsvFile(
 ): Promise<ArchiveFiles> {
   const files: ArchiveFiles = new Map([[CSV_FILE_NAME, csvPath]]);
   await writeFile(csvPath, formatCsvHeader());
-  await db.transaction(async (transaction) => {
-    for await (const rows of iterateExportPages(transaction, query)) {
+  await db.transaction(async (tx) => {
+    for await (const rows of iterateExportPages(tx, query)) {
       await appendFile(csvPath, formatCsvRows(rows, query));
       for (const row of rows) {
         const archivePath = getArchivePath(row);

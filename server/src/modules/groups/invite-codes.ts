@@ -4,7 +4,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/client';
 import { inviteCodes } from '../../db/schema/groups';
 
-const MAX_DRAW_COUNT = 50;
+const MAX_ATTEMPT_COUNT = 50;
 
 export type InviteCode = typeof inviteCodes.$inferSelect;
 
@@ -20,22 +20,22 @@ export async function findInviteCode(
   return inviteCode;
 }
 
-function drawRandomCode(): string {
+function createRandomCode(): string {
   return String(randomInt(10 ** INVITE_CODE_LENGTH)).padStart(INVITE_CODE_LENGTH, '0');
 }
 
-/** An expired code stays stored, to be reported as expired, until another group draws it. */
-async function claimCode(
+/** An expired code stays stored, to be reported as expired, until it is generated for another group. */
+async function insertCodeIfUnused(
   tx: Transaction,
   ledgerId: string,
   code: string,
   now: Date,
 ): Promise<boolean> {
-  const holder = await findInviteCode(tx, code);
-  if (holder && isInviteCodeExpired(holder, now))
+  const existingCode = await findInviteCode(tx, code);
+  if (existingCode && isInviteCodeExpired(existingCode, now))
     await tx
       .delete(inviteCodes)
-      .where(and(eq(inviteCodes.code, code), eq(inviteCodes.ledgerId, holder.ledgerId)));
+      .where(and(eq(inviteCodes.code, code), eq(inviteCodes.ledgerId, existingCode.ledgerId)));
   const { rowCount } = await tx
     .insert(inviteCodes)
     .values({ code, ledgerId, createdAt: now })
@@ -47,15 +47,15 @@ export async function replaceInviteCode(
   tx: Transaction,
   ledgerId: string,
   now: Date,
-  drawCode: () => string = drawRandomCode,
+  createCode: () => string = createRandomCode,
 ): Promise<void> {
   const [previous] = await tx
     .delete(inviteCodes)
     .where(eq(inviteCodes.ledgerId, ledgerId))
     .returning();
-  for (let drawCount = 0; drawCount < MAX_DRAW_COUNT; drawCount += 1) {
-    const code = drawCode();
-    if (code !== previous?.code && (await claimCode(tx, ledgerId, code, now))) return;
+  for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex += 1) {
+    const code = createCode();
+    if (code !== previous?.code && (await insertCodeIfUnused(tx, ledgerId, code, now))) return;
   }
-  throw new Error(`no unused invite code after ${MAX_DRAW_COUNT} draws`);
+  throw new Error(`no unused invite code after ${MAX_ATTEMPT_COUNT} attempts`);
 }

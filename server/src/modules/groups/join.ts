@@ -1,4 +1,5 @@
 import { MAX_GROUP_MEMBER_COUNT } from '@daytile/domain/limits';
+import { secondsInMinute } from 'date-fns/constants';
 import type { Transaction } from '../../db/client';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
@@ -15,7 +16,7 @@ import { assertBelowLedgerLimit, lockOnboardedUser } from './members';
 const ADDRESS_FAILURE_LIMIT: RateLimit = {
   name: 'join-address',
   maxAttemptCount: 30,
-  windowSec: 15 * 60,
+  windowSec: 15 * secondsInMinute,
   isPerAddress: true,
   errorCode: 'join_locked',
 };
@@ -70,7 +71,7 @@ async function attemptJoin(
   return getLedger(tx, userId, group.id);
 }
 
-/** The address is charged first and refunded later, so parallel guesses cannot exceed its limit. */
+/** Counts the attempt before its outcome is known, so concurrent attempts cannot exceed the limit. */
 export async function joinGroup(
   { db, clock, rateLimiter }: Dependencies,
   userId: string,
@@ -83,7 +84,7 @@ export async function joinGroup(
     result = await db.transaction((tx) => attemptJoin(tx, userId, code, clock.getNow()));
   } finally {
     if (!(result instanceof ApiError))
-      await rateLimiter.refundAttempt(ADDRESS_FAILURE_LIMIT, clientAddress);
+      await rateLimiter.decrementAttemptCount(ADDRESS_FAILURE_LIMIT, clientAddress);
   }
   if (result instanceof ApiError) throw result;
   return result;

@@ -36,8 +36,8 @@ async function removeUnreferencedMedia({ db, clock, config }: Dependencies): Pro
   let removedCount: number;
   do {
     // The rows are deleted for good only after their files, so a crash leaves no orphaned file.
-    removedCount = await db.transaction(async (transaction) => {
-      const rows = await transaction.delete(media).where(inArray(media.id, expiredIds)).returning();
+    removedCount = await db.transaction(async (tx) => {
+      const rows = await tx.delete(media).where(inArray(media.id, expiredIds)).returning();
       for (const { id, type, uploaderId } of rows) {
         for (const key of Object.values(getMediaKeys(id, type))) {
           await removePath(getMediaPath(config.mediaDirectory, uploaderId, key));

@@ -1,7 +1,7 @@
 import { mkdir, mkdtemp, open, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { ApiError } from '../../http/api-error';
-import { isSystemError } from '../../http/multipart';
+import { isSystemError } from '../../system-error';
 
 export function getUserDirectory(mediaDirectory: string, userId: string): string {
   return join(mediaDirectory, userId);

@@ -70,15 +70,12 @@ async function storeFiles(
 }
 
 /** Makes the members' devices pull the expenses again, now with `uploadState` uploaded. */
-async function updateExpenseVersions(transaction: Transaction, mediaId: string): Promise<void> {
+async function updateExpenseVersions(tx: Transaction, mediaId: string): Promise<void> {
   const usesMedia = eq(expenses.mediaId, mediaId);
-  const rows = await transaction
-    .select({ ledgerId: expenses.ledgerId })
-    .from(expenses)
-    .where(usesMedia);
+  const rows = await tx.select({ ledgerId: expenses.ledgerId }).from(expenses).where(usesMedia);
   const ledgerIds = rows.map(({ ledgerId }) => ledgerId);
-  for (const { id, version } of await lockLedgers(transaction, ledgerIds)) {
-    await transaction
+  for (const { id, version } of await lockLedgers(tx, ledgerIds)) {
+    await tx
       .update(expenses)
       .set({ version })
       .where(and(usesMedia, eq(expenses.ledgerId, id)));
@@ -98,6 +95,6 @@ export async function uploadMedia(
     ? getMediaKeys(row.id, row.type)
     : await storeFiles(dependencies, userId, upload);
   // A separate transaction keeps the lock order of expense writes: the ledger, then the media row.
-  await db.transaction((transaction) => updateExpenseVersions(transaction, upload.id));
+  await db.transaction((tx) => updateExpenseVersions(tx, upload.id));
   return keys;
 }

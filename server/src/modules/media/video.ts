@@ -14,7 +14,7 @@ import {
   type InputTrack,
 } from 'mediabunny';
 import { ApiError } from '../../http/api-error';
-import { isSystemError } from '../../http/multipart';
+import { isSystemError } from '../../system-error';
 import { createFileTarget } from './video-target';
 
 /** Some Android cameras write MP4 files with a 3GPP brand. */

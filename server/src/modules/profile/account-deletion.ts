@@ -23,18 +23,18 @@ export async function deleteAccount(
   userId: string,
 ): Promise<void> {
   const now = clock.getNow();
-  await db.transaction(async (transaction) => {
-    const user = await lockUser(transaction, userId);
-    await removeUserFromLedgers(transaction, userId, now);
-    await deleteUserMedia(transaction, userId);
-    await revokeUserTokens(transaction, userId);
+  await db.transaction(async (tx) => {
+    const user = await lockUser(tx, userId);
+    await removeUserFromLedgers(tx, userId, now);
+    await deleteUserMedia(tx, userId);
+    await revokeUserTokens(tx, userId);
     // Releases the user's receipts, which a new account can then restore.
-    await transaction.delete(purchases).where(eq(purchases.userId, userId));
-    await transaction
+    await tx.delete(purchases).where(eq(purchases.userId, userId));
+    await tx
       .update(users)
       .set({ ...ERASED_USER_FIELDS, deletedAt: now })
       .where(eq(users.id, userId));
-    await enqueueGrantRevocation(transaction, user);
+    await enqueueGrantRevocation(tx, user);
   });
   // The account is gone at this point; the media clean-up job retries a failed removal.
   await removeUserMediaFiles(config.mediaDirectory, userId).catch((error: unknown) =>

@@ -1,6 +1,6 @@
 import { defineRoute } from '../../http/route';
 import { deleteAccount } from './account-deletion';
-import { formatProfile, onboardingSchema, profileChangesSchema, profileSchema } from './schemas';
+import { serializeProfile, onboardingSchema, profileChangesSchema, profileSchema } from './schemas';
 import { completeOnboarding, updateProfile } from './service';
 
 export const profileRoutes = [
@@ -10,7 +10,7 @@ export const profileRoutes = [
     operationId: 'getProfile',
     summary: 'Get the profile of the signed-in user',
     response: profileSchema,
-    handle: ({ user, dependencies }) => formatProfile(user, dependencies.clock.getNow()),
+    handle: ({ user, dependencies }) => serializeProfile(user, dependencies.clock.getNow()),
   }),
   defineRoute({
     method: 'patch',

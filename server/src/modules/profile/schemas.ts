@@ -52,7 +52,7 @@ export const onboardingSchema = profileFieldsSchema.extend({
 
 export type Onboarding = z.output<typeof onboardingSchema>;
 
-export function formatProfile(user: User, now: Date): Profile {
+export function serializeProfile(user: User, now: Date): Profile {
   const entitlement = getEntitlement(user);
   return {
     id: user.id,

@@ -6,16 +6,10 @@ import { lockUser } from '../auth/accounts';
 import { lockLedgersOfParticipant } from '../ledgers/lock';
 import { changeEmptyPersonalLedgerCurrency, createPersonalLedger } from '../ledgers/service';
 import { recordReferral } from '../referrals/service';
-import { formatProfile, type Onboarding, type Profile, type ProfileChanges } from './schemas';
+import { serializeProfile, type Onboarding, type Profile, type ProfileChanges } from './schemas';
 
-async function updateUser(
-  transaction: Transaction,
-  userId: string,
-  changes: Partial<User>,
-): Promise<User> {
-  return getFirstRow(
-    await transaction.update(users).set(changes).where(eq(users.id, userId)).returning(),
-  );
+async function updateUser(tx: Transaction, userId: string, changes: Partial<User>): Promise<User> {
+  return getFirstRow(await tx.update(users).set(changes).where(eq(users.id, userId)).returning());
 }
 
 export function completeOnboarding(
@@ -25,15 +19,15 @@ export function completeOnboarding(
 ): Promise<Profile> {
   const { displayName, defaultCurrency, timeZone } = onboarding;
   const now = dependencies.clock.getNow();
-  return dependencies.db.transaction(async (transaction) => {
-    const user = await lockUser(transaction, userId);
-    if (user.onboardedAt) return formatProfile(user, now);
+  return dependencies.db.transaction(async (tx) => {
+    const user = await lockUser(tx, userId);
+    if (user.onboardedAt) return serializeProfile(user, now);
 
-    const referredBy = await recordReferral(transaction, dependencies, user, onboarding);
+    const referredBy = await recordReferral(tx, dependencies, user, onboarding);
     const changes = { displayName, defaultCurrency, timeZone, referredBy, onboardedAt: now };
-    const onboardedUser = await updateUser(transaction, userId, changes);
-    await createPersonalLedger(transaction, userId, defaultCurrency, now);
-    return formatProfile(onboardedUser, now);
+    const onboardedUser = await updateUser(tx, userId, changes);
+    await createPersonalLedger(tx, userId, defaultCurrency, now);
+    return serializeProfile(onboardedUser, now);
   });
 }
 
@@ -42,18 +36,18 @@ export function updateProfile(
   userId: string,
   changes: ProfileChanges,
 ): Promise<Profile> {
-  return db.transaction(async (transaction) => {
-    const user = await lockUser(transaction, userId);
+  return db.transaction(async (tx) => {
+    const user = await lockUser(tx, userId);
     const {
       displayName = user.displayName,
       defaultCurrency = user.defaultCurrency,
       timeZone = user.timeZone,
     } = changes;
     // Raises each ledger's version, so that the other members fetch the new name.
-    if (displayName !== user.displayName) await lockLedgersOfParticipant(transaction, userId);
+    if (displayName !== user.displayName) await lockLedgersOfParticipant(tx, userId);
     if (defaultCurrency !== user.defaultCurrency)
-      await changeEmptyPersonalLedgerCurrency(transaction, userId, defaultCurrency);
+      await changeEmptyPersonalLedgerCurrency(tx, userId, defaultCurrency);
     const fields = { displayName, defaultCurrency, timeZone };
-    return formatProfile(await updateUser(transaction, userId, fields), clock.getNow());
+    return serializeProfile(await updateUser(tx, userId, fields), clock.getNow());
   });
 }

@@ -1,5 +1,5 @@
 import { addDaysToDate, getDateInTimeZone } from '@daytile/domain/dates';
-import { getOccurrenceId, listDueDates } from '@daytile/domain/recurrence';
+import { getOccurrenceFields, getOccurrenceId, listDueDates } from '@daytile/domain/recurrence';
 import { and, eq, getTableColumns, gt } from 'drizzle-orm';
 import { NIL as NIL_UUID } from 'uuid';
 import type { Database, Transaction } from '../../db/client';
@@ -42,24 +42,13 @@ export async function generateOccurrences(
     findRate(rule.currency, ledger.currency),
     ledger.currency,
   );
-  const { ledgerId, authorId, payerId, categoryId, amount, currency, isFixed } = rule;
   const rows = dueDates.map((date): ExpenseRow => ({
-    id: getOccurrenceId(rule.id, date),
-    ledgerId,
-    authorId,
-    payerId,
-    categoryId,
-    amount,
-    currency,
+    ...getOccurrenceFields(rule, date),
     ...conversion,
-    date,
-    note: rule.name,
-    isFixed,
     mediaId: null,
     lat: null,
     lng: null,
     placeLabel: null,
-    recurringId: rule.id,
     importId: null,
     createdAt: now,
     updatedAt: now,

@@ -11,7 +11,7 @@ import {
   ruleListSchema,
   ruleSchema,
 } from './schemas';
-import { createRule, deleteRule, generateRule, listRules, updateRule } from './service';
+import { createRule, deleteRule, generateRuleOccurrences, listRules, updateRule } from './service';
 
 const FIELD_ERROR_CODES = [
   'amount_range',
@@ -101,7 +101,13 @@ export const recurringRoutes = [
     errors: MODIFICATION_ERRORS,
     handle: (context) =>
       runIdempotentWrite(context, (tx, now) =>
-        generateRule(tx, context.user.id, context.params.id, context.body.throughDate, now),
+        generateRuleOccurrences(
+          tx,
+          context.user.id,
+          context.params.id,
+          context.body.throughDate,
+          now,
+        ),
       ),
   }),
 ];

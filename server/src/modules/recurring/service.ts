@@ -153,7 +153,7 @@ export async function deleteRule(
   await saveTombstones(tx, [createTombstone(ledger, 'recurring', id)]);
 }
 
-export async function generateRule(
+export async function generateRuleOccurrences(
   tx: Transaction,
   userId: string,
   id: string,

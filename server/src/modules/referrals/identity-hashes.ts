@@ -17,7 +17,7 @@ function normalizeEmail(email: string): string {
 
 /** Stores the hashes of the user's identifiers and returns whether any was stored before. */
 export async function recordIdentity(
-  transaction: Transaction,
+  tx: Transaction,
   keys: Keys,
   { authProvider, subject, email }: User,
   installationId: string | undefined,
@@ -28,10 +28,6 @@ export async function recordIdentity(
   const rows = identifiers.map((identifier) => ({
     hash: createHmac('sha256', keys.identityHashing).update(identifier).digest('base64url'),
   }));
-  const newRows = await transaction
-    .insert(identityHashes)
-    .values(rows)
-    .onConflictDoNothing()
-    .returning();
+  const newRows = await tx.insert(identityHashes).values(rows).onConflictDoNothing().returning();
   return { isDuplicate: newRows.length < rows.length };
 }

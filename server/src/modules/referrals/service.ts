@@ -11,15 +11,15 @@ import type { StampCard } from './schemas';
 
 /** Returns the inviter's id, or null without a code and for a self-referral or a duplicate. */
 export async function recordReferral(
-  transaction: Transaction,
+  tx: Transaction,
   { keys, clock }: Pick<Dependencies, 'keys' | 'clock'>,
   invitee: User,
   { referralCode, installationId }: Onboarding,
 ): Promise<string | null> {
-  const { isDuplicate } = await recordIdentity(transaction, keys, invitee, installationId);
+  const { isDuplicate } = await recordIdentity(tx, keys, invitee, installationId);
   if (referralCode === undefined) return null;
 
-  const [inviter] = await transaction
+  const [inviter] = await tx
     .select({ id: users.id })
     .from(users)
     .where(and(eq(users.referralCode, referralCode), isNull(users.deletedAt)));
@@ -27,7 +27,7 @@ export async function recordReferral(
     throw new ApiError(422, 'unknown_referral_code', `referralCode ${referralCode} does not exist`);
   if (isDuplicate || inviter.id === invitee.id) return null;
 
-  await transaction.insert(referrals).values({
+  await tx.insert(referrals).values({
     inviterId: inviter.id,
     inviteeId: invitee.id,
     qualified: true,

@@ -25,7 +25,7 @@ interface ProviderIdentity {
   refreshToken: string | undefined;
 }
 
-export function createRefusal(reason: string): ApiError {
+export function createProviderRefusedError(reason: string): ApiError {
   return new ApiError(401, 'provider_refused', reason);
 }
 
@@ -75,7 +75,8 @@ async function verifyIdToken(
     });
     return payload;
   } catch (error) {
-    if (isTokenError(error)) throw createRefusal(`id_token is invalid: ${error.message}`);
+    if (isTokenError(error))
+      throw createProviderRefusedError(`id_token is invalid: ${error.message}`);
     throw createUnreachableError(provider.jwksUrl);
   }
 }
@@ -94,11 +95,13 @@ export async function exchangeCode(
     ...(provider.supportsPkce && { code_verifier: codeVerifier }),
   });
   const { data: tokens } = tokenResponseSchema.safeParse(body);
-  if (!tokens) throw createRefusal(`token endpoint answered ${status} without an id_token`);
+  if (!tokens)
+    throw createProviderRefusedError(`token endpoint answered ${status} without an id_token`);
 
   const claims = await verifyIdToken(provider, tokens.id_token, now);
-  if (claims.nonce !== nonce) throw createRefusal('id_token has an unexpected "nonce" claim value');
-  if (!claims.sub) throw createRefusal('id_token has no "sub" claim');
+  if (claims.nonce !== nonce)
+    throw createProviderRefusedError('id_token has an unexpected "nonce" claim value');
+  if (!claims.sub) throw createProviderRefusedError('id_token has no "sub" claim');
   const { email } = claims;
   return {
     subject: claims.sub,

@@ -8,7 +8,7 @@ import { ApiError } from '../../../http/api-error';
 import { findOrCreateUser } from '../accounts';
 import type { providerCallbackSchema, providerSignInSchema } from '../schemas';
 import { createRandomToken, hashToken } from '../secrets';
-import { createRefusal, exchangeCode } from './client';
+import { createProviderRefusedError, exchangeCode } from './client';
 import type { OidcProvider } from './providers';
 import { encryptProviderToken } from './token-encryption';
 
@@ -84,7 +84,8 @@ export async function finishProviderSignIn(
       ),
     )
     .returning();
-  if (!attempt) throw createRefusal('state and codeVerifier match no pending sign-in attempt');
+  if (!attempt)
+    throw createProviderRefusedError('state and codeVerifier match no pending sign-in attempt');
 
   const { subject, email, refreshToken } = await exchangeCode(provider, {
     code,
@@ -101,6 +102,7 @@ export async function finishProviderSignIn(
     .set({ email: email ?? user.email, encryptedProviderToken })
     .where(and(eq(users.id, user.id), isNull(users.deletedAt)))
     .returning();
-  if (!updatedUser) throw createRefusal(`user ${user.id} was deleted during the sign-in`);
+  if (!updatedUser)
+    throw createProviderRefusedError(`user ${user.id} was deleted during the sign-in`);
   return updatedUser;
 }

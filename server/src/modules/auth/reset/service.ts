@@ -56,18 +56,18 @@ export async function resetPassword(
   password: string,
 ): Promise<boolean> {
   const passwordHash = await hashPassword(password);
-  const user = await db.transaction(async (transaction) => {
-    const [link] = await transaction
+  const user = await db.transaction(async (tx) => {
+    const [link] = await tx
       .delete(passwordResetTokens)
       .where(matchValidToken(token, clock.getNow()))
       .returning();
     if (!link) return null;
-    const rows = await transaction
+    const rows = await tx
       .update(users)
       .set({ passwordHash })
       .where(eq(users.id, link.userId))
       .returning();
-    await revokeUserTokens(transaction, link.userId);
+    await revokeUserTokens(tx, link.userId);
     return getFirstRow(rows);
   });
   if (user?.email) await rateLimiter.resetKey(SIGN_IN_EMAIL_LIMIT, user.email);
