@@ -4,6 +4,7 @@ import {
   countWeeksInMonth,
   findLatestExpense,
   getTintStep,
+  isSameTile,
   selectCover,
 } from './calendar';
 
@@ -160,4 +161,26 @@ test('findLatestExpense prefers an entered expense to a later occurrence of a ru
   const occurrence = buildExpense({ recurringId: 'rent', createdAt: '2026-01-31T00:00:00.000Z' });
 
   expect(findLatestExpense([morningPhoto, occurrence])).toBe(morningPhoto);
+});
+
+describe('isSameTile', () => {
+  function buildDay(...fieldsList: Partial<Expense>[]): Parameters<typeof isSameTile>[0] {
+    const expenses = fieldsList.map(buildExpense);
+    return buildCalendarMonth(expenses, [], 'KRW').daysByDate.get('2026-01-30');
+  }
+
+  test('ignores a change that the tile does not show', () => {
+    const day = buildDay({ media: PHOTO });
+
+    expect(isSameTile(day, buildDay({ media: { ...PHOTO }, note: 'Latte' }))).toBe(true);
+  });
+
+  test.each<[string, Partial<Expense>[]]>([
+    ['the total', [{ media: PHOTO, amountInLedgerCurrency: '5000' }]],
+    ['the count', [{ media: PHOTO }, { amountInLedgerCurrency: '0' }]],
+    ["the cover's upload state", [{ media: { ...PHOTO, uploadState: 'uploading' } }]],
+    ['the removal of every expense', []],
+  ])('detects %s', (_change, fieldsList) => {
+    expect(isSameTile(buildDay({ media: PHOTO }), buildDay(...fieldsList))).toBe(false);
+  });
 });

@@ -2,6 +2,7 @@ import type { CurrencyCode } from '@daytile/domain/currencies';
 import { parseLocalDate } from '@daytile/domain/dates';
 import { fromMinorUnits } from '@daytile/domain/money';
 import { getWeeksInMonth } from 'date-fns/getWeeksInMonth';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { DayCover, Expense } from '@/api/types';
 import { compareIsoText, groupExpensesByDate } from './expense-days';
 import { summarizeSpending } from './spending-summary';
@@ -68,6 +69,18 @@ export function buildCalendarMonth(
     });
   });
   return { total: fromMinorUnits(total, currency), pendingCount, daysByDate };
+}
+
+/** Compares the values that a tile shows or announces. */
+export function isSameTile(left: CalendarDay | undefined, right: CalendarDay | undefined): boolean {
+  if (!left || !right) return left === right;
+  return (
+    left.total === right.total &&
+    left.pendingCount === right.pendingCount &&
+    left.tintStep === right.tintStep &&
+    left.expenses.length === right.expenses.length &&
+    shallow(left.cover?.media, right.cover?.media)
+  );
 }
 
 export function countWeeksInMonth(month: string): number {

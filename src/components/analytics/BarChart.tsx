@@ -74,12 +74,14 @@ export function BarChart({
           style={{ height: CHART_HEIGHT, flexDirection: 'row' }}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         >
-          <BarChartCanvas
-            key={period.from + period.to}
-            data={data}
-            width={width}
-            selectedBar={selectedBar}
-          />
+          {width > 0 && (
+            <BarChartCanvas
+              key={period.from + period.to}
+              data={data}
+              width={width}
+              selectedBar={selectedBar}
+            />
+          )}
           {bars.map((bar) => (
             <Touchable
               key={bar.from}

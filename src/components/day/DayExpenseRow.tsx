@@ -6,7 +6,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Expense, Ledger } from '@/api/types';
 import { ExpenseRow } from '@/components/expenses/ExpenseRow';
@@ -30,7 +30,11 @@ function listAvailableActions(actions: (SwipeAction | false | null)[]): SwipeAct
 }
 
 /** A swipe offers the common actions; the menu offers all of them. */
-export function DayExpenseRow({ expense, ledger, isCover }: DayExpenseRowProps): ReactElement {
+export const DayExpenseRow = memo(function DayExpenseRow({
+  expense,
+  ledger,
+  isCover,
+}: DayExpenseRowProps): ReactElement {
   const { t } = useTranslation(['day', 'common']);
   const { deleteWithUndo, setDayCover } = useExpenseActions();
   const { categoryName, amount } = useExpenseLabels(expense);
@@ -100,4 +104,4 @@ export function DayExpenseRow({ expense, ledger, isCover }: DayExpenseRowProps):
       />
     </>
   );
-}
+});

@@ -1,7 +1,7 @@
 import type { CurrencyCode } from '@daytile/domain/currencies';
 import { fromMinorUnits } from '@daytile/domain/money';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { memo, useCallback, useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
 import { XStack } from 'tamagui';
 import type { Expense } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
@@ -21,6 +21,8 @@ export interface ExpenseListProps {
   currency: CurrencyCode;
   /** Scrolls with the list. */
   header?: ReactElement;
+  /** A change returns the list to its top; a `key` would also discard the recycled rows. */
+  scrollResetKey?: string;
 }
 
 interface DayItem {
@@ -36,7 +38,9 @@ interface RowItem {
   isLast: boolean;
 }
 
-function createListItems(expenses: readonly Expense[]): (DayItem | RowItem)[] {
+type ListItem = DayItem | RowItem;
+
+function createListItems(expenses: readonly Expense[]): ListItem[] {
   return listDaysNewestFirst(expenses).flatMap((day) => [
     { type: 'day' as const, ...day },
     ...day.expenses.map((expense, index) => ({
@@ -67,23 +71,35 @@ function DayHeading({ day, currency }: { day: DayItem; currency: CurrencyCode })
 }
 
 /** A virtualised list with its own page margins, for a `Screen` that does not scroll. */
-export function ExpenseList({ expenses, currency, header }: ExpenseListProps): ReactElement {
+export const ExpenseList = memo(function ExpenseList({
+  expenses,
+  currency,
+  header,
+  scrollResetKey,
+}: ExpenseListProps): ReactElement {
+  const listRef = useRef<FlashListRef<ListItem>>(null);
   const items = useMemo(() => createListItems(expenses), [expenses]);
+  const renderItem = useCallback(
+    ({ item }: ListRenderItemInfo<ListItem>) =>
+      item.type === 'day' ? (
+        <DayHeading day={item} currency={currency} />
+      ) : (
+        <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
+          <ExpenseRow expense={item.expense} />
+        </CardSegment>
+      ),
+    [currency],
+  );
+
+  useLayoutEffect(() => listRef.current?.scrollToTop(), [scrollResetKey]);
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={(item) => (item.type === 'day' ? item.date : item.expense.id)}
       getItemType={({ type }) => type}
-      renderItem={({ item }) =>
-        item.type === 'day' ? (
-          <DayHeading day={item} currency={currency} />
-        ) : (
-          <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
-            <ExpenseRow expense={item.expense} />
-          </CardSegment>
-        )
-      }
+      renderItem={renderItem}
       ListHeaderComponent={header}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
@@ -91,4 +107,4 @@ export function ExpenseList({ expenses, currency, header }: ExpenseListProps): R
       contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom: PAGE_MARGIN }}
     />
   );
-}
+});

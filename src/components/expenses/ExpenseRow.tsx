@@ -4,7 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Expense, Media, UploadState } from '@/api/types';
@@ -73,7 +73,7 @@ function RetryUploadButton({ media }: { media: Media }): ReactElement {
   );
 }
 
-export function ExpenseRow({
+export const ExpenseRow = memo(function ExpenseRow({
   expense,
   dateText,
   onPress = () => router.push(`/expenses/${expense.id}`),
@@ -132,7 +132,7 @@ export function ExpenseRow({
       {failedMedia ? <RetryUploadButton media={failedMedia} /> : trailing}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

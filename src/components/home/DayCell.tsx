@@ -5,6 +5,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { DayTile } from '@/components/calendar/DayTile';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
@@ -13,8 +14,8 @@ import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { useUploadState } from '@/hooks/useUploadState';
-import type { CalendarDay } from '@/utils/calendar';
-import { GrowIn } from './GrowIn';
+import { isSameTile, type CalendarDay } from '@/utils/calendar';
+import { ScaleInView } from './ScaleInView';
 
 export interface DayCellProps {
   date: string;
@@ -26,6 +27,14 @@ export interface DayCellProps {
 }
 
 const RING_OFFSET = 1.5;
+
+/** A change to one expense rebuilds every `CalendarDay` of its month. */
+function arePropsEqual(
+  { day, ...props }: DayCellProps,
+  { day: nextDay, ...nextProps }: DayCellProps,
+): boolean {
+  return shallow(props, nextProps) && isSameTile(day, nextDay);
+}
 
 export const DayCell = memo(function DayCell({
   date,
@@ -59,7 +68,7 @@ export const DayCell = memo(function DayCell({
       hitSlop={2}
       style={styles.cell}
     >
-      {savedExpenseId === null ? tile : <GrowIn key={savedExpenseId}>{tile}</GrowIn>}
+      {savedExpenseId === null ? tile : <ScaleInView key={savedExpenseId}>{tile}</ScaleInView>}
       {isToday && (
         <View style={[styles.ring, { borderColor: colors.accent }]}>
           {day && <View style={[styles.ringGap, { borderColor: colors.background }]} />}
@@ -82,7 +91,7 @@ export const DayCell = memo(function DayCell({
       )}
     </Touchable>
   );
-});
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   cell: { flex: 1 },

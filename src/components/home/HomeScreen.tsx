@@ -72,7 +72,11 @@ export function HomeScreen(): ReactElement {
         currency={ledger.currency}
       />
       <View style={styles.budget}>
-        <BudgetBar ledger={ledger} month={month} spentAmount={calendar.total} />
+        <BudgetBar
+          ledger={ledger}
+          month={month}
+          spentAmount={status === 'ready' ? calendar.total : null}
+        />
       </View>
       <ScrollView
         testID="calendar-area"

@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ReminderScheduler } from '@/components/settings/ReminderScheduler';
+import { SheetHost } from '@/components/ui/SheetHost';
 import { useSession } from '@/hooks/useSession';
 
 /** No screen uses a native modal presentation: on iOS it would cover the sheets. */
@@ -18,7 +18,7 @@ export function AppNavigator(): ReactElement | null {
   // Screens and sheets read the account, so they unmount before the guard has navigated away.
   if (!isSignedIn) return null;
   return (
-    <BottomSheetModalProvider>
+    <SheetHost>
       <ReminderScheduler />
       <Stack
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
@@ -31,6 +31,6 @@ export function AppNavigator(): ReactElement | null {
         <Stack.Screen name="share-month" options={modalOptions} />
         <Stack.Screen name="plan-prompt" options={modalOptions} />
       </Stack>
-    </BottomSheetModalProvider>
+    </SheetHost>
   );
 }

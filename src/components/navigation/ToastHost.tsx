@@ -32,6 +32,8 @@ export function ToastHost(): ReactElement {
 
   return (
     <Toaster
+      // The iOS overlay is modal: VoiceOver could reach nothing else while a toast shows.
+      fullWindowOverlay={false}
       position="bottom-center"
       offset={insets.bottom + TAB_BAR_HEIGHT + ADD_BUTTON_OVERLAP + TOAST_GAP}
       gap={TOAST_GAP}

@@ -4,13 +4,13 @@ import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { YStack } from 'tamagui';
 
 import type { Recurring } from '@/api/types';
 import { ExpenseLoadState } from '@/components/analytics/ExpenseLoadState';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { InlineMessage } from '@/components/ui/InlineMessage';
-import { ListSection } from '@/components/ui/ListSection';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useAccess } from '@/hooks/useAccess';
@@ -18,11 +18,11 @@ import { useActiveLedger } from '@/hooks/useActiveLedger';
 import { useMonthExpenses } from '@/hooks/useMonthExpenses';
 import { useRules } from '@/hooks/useRules';
 import { useToday } from '@/hooks/useToday';
-import { RULE_STATUSES, scheduleRules } from '@/utils/recurring-rules';
+import { scheduleRules } from '@/utils/recurring-rules';
 
 import { DeleteRuleSheet } from './DeleteRuleSheet';
 import { MonthlyTotalCard } from './MonthlyTotalCard';
-import { RuleRow } from './RuleRow';
+import { RuleList } from './RuleList';
 
 export function RecurringScreen(): ReactElement {
   const { t } = useTranslation('recurring');
@@ -37,10 +37,6 @@ export function RecurringScreen(): ReactElement {
   const activeRules = scheduledRules
     .filter(({ status }) => status === 'active')
     .map(({ rule }) => rule);
-  const sections = RULE_STATUSES.map((status) => ({
-    status,
-    entries: scheduledRules.filter((entry) => entry.status === status),
-  })).filter(({ entries }) => entries.length > 0);
   const isEmpty = rules.length === 0;
   const addAction = {
     label: t('add'),
@@ -49,21 +45,23 @@ export function RecurringScreen(): ReactElement {
       if (requireAccess()) router.push('/recurring/new');
     },
   };
+  const expiryMessage = !hasAccess && (
+    <InlineMessage
+      tone="warning"
+      icon={Lock}
+      message={t('expired')}
+      action={{ label: t('seePlans'), onPress: () => router.push('/plan') }}
+    />
+  );
 
   return (
     <Screen
+      isScrollable={isEmpty}
       header={
         <ScreenHeader title={t('title')} trailing={!isEmpty && <IconButton {...addAction} />} />
       }
     >
-      {!hasAccess && (
-        <InlineMessage
-          tone="warning"
-          icon={Lock}
-          message={t('expired')}
-          action={{ label: t('seePlans'), onPress: () => router.push('/plan') }}
-        />
-      )}
+      {isEmpty && expiryMessage}
       {isEmpty && download.status !== 'ready' && (
         <ExpenseLoadState status={download.status} onRetry={download.retry} />
       )}
@@ -75,19 +73,19 @@ export function RecurringScreen(): ReactElement {
           action={addAction}
         />
       )}
-      {!isEmpty && <MonthlyTotalCard ledger={ledger} activeRules={activeRules} />}
-      {sections.map(({ status, entries }) => (
-        <ListSection key={status} title={t(`sections.${status}`)}>
-          {entries.map((entry) => (
-            <RuleRow
-              key={entry.rule.id}
-              scheduledRule={entry}
-              ledger={ledger}
-              onDelete={() => setRuleToDelete(entry.rule)}
-            />
-          ))}
-        </ListSection>
-      ))}
+      {!isEmpty && (
+        <RuleList
+          scheduledRules={scheduledRules}
+          ledger={ledger}
+          onDelete={setRuleToDelete}
+          header={
+            <YStack gap="$page" paddingTop="$1">
+              {expiryMessage}
+              <MonthlyTotalCard ledger={ledger} activeRules={activeRules} />
+            </YStack>
+          }
+        />
+      )}
       {ruleToDelete && (
         <DeleteRuleSheet rule={ruleToDelete} onClose={() => setRuleToDelete(null)} />
       )}

@@ -24,7 +24,7 @@ import { useRulePause } from './useRulePause';
 export interface RuleRowProps {
   scheduledRule: ScheduledRule<Recurring>;
   ledger: Ledger;
-  onDelete: () => void;
+  onDelete: (rule: Recurring) => void;
 }
 
 export function RuleRow({
@@ -58,7 +58,7 @@ export function RuleRow({
     label: t('common:actions.delete'),
     icon: Trash,
     isDestructive: true,
-    onPress: onDelete,
+    onPress: () => onDelete(rule),
   };
   const actions = status === 'ended' ? [deleteAction] : [pauseAction, deleteAction];
 

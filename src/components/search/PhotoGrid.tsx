@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { XStack } from 'tamagui';
 
@@ -48,7 +48,7 @@ function PhotoTile({ expense, size }: { expense: Expense; size: number }): React
   );
 }
 
-export function PhotoGrid({ expenses }: PhotoGridProps): ReactElement {
+export const PhotoGrid = memo(function PhotoGrid({ expenses }: PhotoGridProps): ReactElement {
   const { width } = useSafeAreaFrame();
   const tileSize = (width - 2 * GRID_PADDING) / COLUMN_COUNT - 2 * TILE_MARGIN;
   return (
@@ -63,4 +63,4 @@ export function PhotoGrid({ expenses }: PhotoGridProps): ReactElement {
       contentContainerStyle={{ paddingHorizontal: GRID_PADDING, paddingVertical: 8 }}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -23,7 +23,11 @@ export interface SearchFilterBarProps {
 const COST_TYPES = ['variable', 'fixed'] as const;
 const MEDIA_FILTER_TYPES = ['photo', 'video', 'none'] as const;
 
-export function SearchFilterBar({ ledger, filters, onChange }: SearchFilterBarProps): ReactElement {
+export const SearchFilterBar = memo(function SearchFilterBar({
+  ledger,
+  filters,
+  onChange,
+}: SearchFilterBarProps): ReactElement {
   const { t } = useTranslation(['search', 'common']);
   const getMemberName = useMemberName();
   // A member who left and rejoined has several rows.
@@ -77,4 +81,4 @@ export function SearchFilterBar({ ledger, filters, onChange }: SearchFilterBarPr
       )}
     </ScrollView>
   );
-}
+});

@@ -80,7 +80,7 @@ export function SearchResults({
       {isGrid ? (
         <PhotoGrid key={resultsKey} expenses={results} />
       ) : (
-        <ExpenseList key={resultsKey} expenses={results} currency={currency} />
+        <ExpenseList scrollResetKey={resultsKey} expenses={results} currency={currency} />
       )}
     </>
   );

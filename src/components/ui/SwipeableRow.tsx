@@ -58,10 +58,14 @@ export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactEle
                 { backgroundColor: isDestructive ? colors.dangerFill : colors.accentFill },
               ]}
             >
-              <Icon icon={icon} color="onFill" />
-              <AppText variant="micro" color="onFill" numberOfLines={1}>
-                {label}
-              </AppText>
+              {(isDragging || isOpen) && (
+                <>
+                  <Icon icon={icon} color="onFill" />
+                  <AppText variant="micro" color="onFill" numberOfLines={1}>
+                    {label}
+                  </AppText>
+                </>
+              )}
             </Touchable>
           ))}
         </View>

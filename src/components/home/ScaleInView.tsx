@@ -15,7 +15,7 @@ const START_SCALE = 0.3;
 const SPRING = { duration: 520, dampingRatio: 0.6, reduceMotion: ReduceMotion.Never };
 
 /** Scales its content up once the screen has focus; under Reduce Motion it only fades in. */
-export function GrowIn({ children }: PropsWithChildren): ReactElement {
+export function ScaleInView({ children }: PropsWithChildren): ReactElement {
   const isFocused = useIsFocused();
   const startScale = useReducedMotion() ? 1 : START_SCALE;
   const progress = useSharedValue(0);
