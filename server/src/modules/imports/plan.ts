@@ -8,6 +8,7 @@ import type { Category } from '../categories/schemas';
 import type { Expense } from '../expenses/schemas';
 import { createConversion, type RateLookup } from '../fx/rates';
 import { createCategoryResolver } from './category-resolver';
+import { mapInChunks } from './chunks';
 import { createDuplicateCheck, type ExpenseContent, hashRecord } from './duplicates';
 import type { ParsedRow } from './parsing/parse-file';
 import type { ExpenseRecord } from './parsing/records';
@@ -37,10 +38,14 @@ export interface PlannedExpense {
   notices: NoticeCode[];
 }
 
+interface SkippedRow extends TableRow {
+  reason: SkipReason;
+}
+
 export interface ImportPlan {
   expenses: PlannedExpense[];
   newCategories: Category[];
-  skippedRows: (TableRow & { reason: SkipReason })[];
+  skippedRows: SkippedRow[];
 }
 
 function createFields(
@@ -82,29 +87,27 @@ function listNotices(
 }
 
 /** The preview shows this plan and the confirmation writes it, so the two cannot differ. */
-export function planImport(rows: readonly ParsedRow[], ledger: LedgerState): ImportPlan {
+export async function planImport(
+  rows: readonly ParsedRow[],
+  ledger: LedgerState,
+): Promise<ImportPlan> {
   const resolver = createCategoryResolver(ledger.categories);
   const isDuplicate = createDuplicateCheck(ledger.importedRowHashes, ledger.expenses);
-  const expenses: PlannedExpense[] = [];
-  const skippedRows: ImportPlan['skippedRows'] = [];
 
-  for (const { rowNumber, cells, result: record } of rows) {
-    if (typeof record === 'string') {
-      skippedRows.push({ rowNumber, cells, reason: record });
-      continue;
-    }
+  function planRow({ rowNumber, cells, result: record }: ParsedRow): PlannedExpense | SkippedRow {
+    if (typeof record === 'string') return { rowNumber, cells, reason: record };
     const { category, isOverLimit } = resolver.resolveCategory(record);
     const fxRate = record.fxRate ?? ledger.findRate(record.currency, ledger.currency);
     const fields = createFields(record, category, fxRate, ledger.currency);
     const rowHash = hashRecord(record);
-    if (isDuplicate(rowHash, fields)) {
-      skippedRows.push({ rowNumber, cells, reason: 'duplicate' });
-      continue;
-    }
+    if (isDuplicate(rowHash, fields)) return { rowNumber, cells, reason: 'duplicate' };
     const notices = listNotices(record, fxRate, isOverLimit);
-    expenses.push({ rowNumber, rowHash, fields, category, payerName: record.payerName, notices });
+    return { rowNumber, rowHash, fields, category, payerName: record.payerName, notices };
   }
 
+  const plannedRows = await mapInChunks(rows, planRow);
+  const expenses = plannedRows.filter((row) => 'fields' in row);
+  const skippedRows = plannedRows.filter((row) => 'reason' in row);
   const usedCategories = new Set(expenses.map(({ category }) => category));
   const newCategories = resolver.newCategories.filter((category) => usedCategories.has(category));
   return { expenses, newCategories, skippedRows };

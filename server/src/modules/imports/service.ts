@@ -12,6 +12,7 @@ import { type ExpenseRow, insertExpenses } from '../expenses/rows';
 import { createIdConflictError } from '../ledgers/errors';
 import { lockMemberLedger, type MemberLedger } from '../ledgers/lock';
 import { getMemberLedgerRow } from '../ledgers/queries';
+import { mapInChunks } from './chunks';
 import { findImport } from './history';
 import { loadLedgerState } from './ledger-state';
 import { parseFile } from './parsing/parse-file';
@@ -30,7 +31,7 @@ export async function previewImport(
 ): Promise<ImportPreview> {
   const ledger = await getMemberLedgerRow(db, userId, fields.ledgerId);
   const file = await parseFile(bytes, ledger.currency, fields.options ?? {});
-  const plan = planImport(file.rows, await loadLedgerState(db, ledger));
+  const plan = await planImport(file.rows, await loadLedgerState(db, ledger));
   return createPreview(file, plan, ledger.currency, fields);
 }
 
@@ -57,7 +58,7 @@ async function writePlan(
 ): Promise<void> {
   const now = new Date(record.createdAt);
   const findPayerId = await loadPayerLookup(tx, ledger);
-  const rows = expenses.map(({ fields, payerName }, index): ExpenseRow => ({
+  const rows = await mapInChunks(expenses, ({ fields, payerName }, index): ExpenseRow => ({
     ...fields,
     id: randomUUID(),
     ledgerId: ledger.id,
@@ -107,7 +108,7 @@ export async function confirmImport(
     if (earlierRecord?.ledgerId === ledgerId) return earlierRecord;
     if (earlierRecord) throw createIdConflictError(id);
 
-    const plan = planImport(rows, await loadLedgerState(tx, ledger));
+    const plan = await planImport(rows, await loadLedgerState(tx, ledger));
     const record = {
       id,
       ledgerId,

@@ -1,5 +1,6 @@
 import type { CurrencyCode } from '@daytile/domain/currencies';
 import { ApiError } from '../../../http/api-error';
+import { mapInChunks } from '../chunks';
 import { type Ambiguity, type Conventions, inferConventions } from './conventions';
 import { readTables } from './file';
 import type { ExpenseSign } from './formats';
@@ -40,15 +41,15 @@ export interface ParsedFile extends ParsedRows {
   layout: Layout;
 }
 
-function parseRows(
+async function parseRows(
   layout: Layout,
   ledgerCurrency: CurrencyCode,
   options: ParseOptions,
-): ParsedRows {
+): Promise<ParsedRows> {
   if (!hasRequiredColumns(layout.mapping)) {
     return { question: { kind: 'columns' }, rows: [] };
   }
-  const sourceRows = readSourceRows(layout, ledgerCurrency);
+  const sourceRows = await readSourceRows(layout, ledgerCurrency);
   const { conventions, ambiguity } = inferConventions(
     sourceRows,
     layout.format,
@@ -57,7 +58,7 @@ function parseRows(
   );
   const { expenseSign } = conventions;
   if (ambiguity) return { question: ambiguity, expenseSign, rows: [] };
-  const rows = sourceRows.map((row) => ({
+  const rows = await mapInChunks(sourceRows, (row) => ({
     rowNumber: row.rowNumber,
     cells: row.cells,
     result: readRecord(row, { layout, conventions, ledgerCurrency }),
@@ -79,6 +80,6 @@ export async function parseFile(
     sheetNames: tables.map(({ name }) => name),
     sheetIndex,
     layout,
-    ...parseRows(layout, ledgerCurrency, options),
+    ...(await parseRows(layout, ledgerCurrency, options)),
   };
 }

@@ -1,5 +1,6 @@
 import { CURRENCIES, type CurrencyCode } from '@daytile/domain/currencies';
 import { unescapeFormula } from '../../exports/formula-escape';
+import { mapInChunks } from '../chunks';
 import { cleanText } from '../text';
 import { type AmountReadings, dropFractionalReading, parseAmountReadings } from './amounts';
 import { type ColumnField, normalizeLabel } from './columns';
@@ -62,11 +63,11 @@ function readCurrency(
   return parseCurrency(amountText, currency) === currency ? currency : null;
 }
 
-export function readSourceRows(layout: Layout, ledgerCurrency: CurrencyCode): SourceRow[] {
+export function readSourceRows(layout: Layout, ledgerCurrency: CurrencyCode): Promise<SourceRow[]> {
   const { format, headerCells, mapping, dataRows } = layout;
   const amountHeader = headerCells[mapping.amount ?? -1] ?? '';
   const headerCurrency = parseHeaderCurrency(amountHeader, ledgerCurrency);
-  return dataRows.map((row) => {
+  return mapInChunks(dataRows, (row) => {
     const getText = (field: ColumnField): string =>
       cleanText(unescapeFormula(String(getCell(row, mapping[field]))));
     const date = parseDateReadings(getCell(row, mapping.date));
