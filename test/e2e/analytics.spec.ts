@@ -193,3 +193,18 @@ test.describe('with expenses in January and February', () => {
     await expect(page.getByTestId('period-total')).toHaveText('₩35,000');
   });
 });
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('the largest fixed amount is not cut off', async ({ page, createUser, signIn }) => {
+    const user = await createUser();
+    await createExpense(user, { date: '2026-02-02', amount: '999999999999', isFixed: true });
+    await signIn(page, user);
+
+    await openAnalytics(page);
+
+    const amount = page.getByRole('button', { name: /^Fixed 100%/ }).getByText('₩999,999,999,999');
+    expect(await amount.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
+  });
+});

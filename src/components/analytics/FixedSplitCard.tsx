@@ -6,12 +6,15 @@ import { View, XStack } from 'tamagui';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
+import { TEXT_VARIANTS } from '@/constants/typography';
 import { useMinorUnitsFormatter } from '@/hooks/useMinorUnitsFormatter';
 import { allocatePercentages } from '@/utils/percentages';
 import type { SpendingSummary } from '@/utils/spending-summary';
 
 const BAR_HEIGHT = 10;
 const BAR_MARGIN = 6;
+/** In characters; a longer amount does not fit half of a 320-point screen at the regular size. */
+const MAX_REGULAR_AMOUNT_LENGTH = 13;
 
 export interface FixedSplitCardProps {
   summary: SpendingSummary;
@@ -43,6 +46,9 @@ export function FixedSplitCard({ summary, currency, onSelect }: FixedSplitCardPr
       align: 'right',
     },
   ] as const;
+  const hasLongAmount = sides.some(
+    ({ total }) => formatMinorUnits(total).length > MAX_REGULAR_AMOUNT_LENGTH,
+  );
 
   return (
     <Card flexDirection="row" gap="$2" paddingVertical="$3.5">
@@ -65,6 +71,7 @@ export function FixedSplitCard({ summary, currency, onSelect }: FixedSplitCardPr
               align={align}
               numberOfLines={1}
               adjustsFontSizeToFit
+              style={hasLongAmount && { fontSize: TEXT_VARIANTS.micro.fontSize }}
             >
               {formatMinorUnits(total)}
             </AppText>
