@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { useMemberName } from '@/hooks/useMemberName';
+import { listLatestMemberships } from '@/utils/members';
 
 const AVATAR_SIZE = 36;
 
@@ -27,9 +28,6 @@ export function PayerFilterButton({
   const { t } = useTranslation('analytics');
   const getMemberName = useMemberName();
   const [isOpen, setIsOpen] = useState(false);
-  const namesByUserId = new Map(
-    ledger.members.map(({ userId, displayName }) => [userId, displayName]),
-  );
 
   return (
     <>
@@ -51,10 +49,10 @@ export function PayerFilterButton({
             label: t('payer.everyone'),
             leading: <IconCircle icon={Users} size={AVATAR_SIZE} />,
           },
-          ...[...namesByUserId].map(([userId, name]) => ({
+          ...listLatestMemberships(ledger).map(({ userId, displayName }) => ({
             value: userId,
             label: getMemberName(ledger, userId),
-            leading: <Avatar userId={userId} name={name} size={AVATAR_SIZE} />,
+            leading: <Avatar userId={userId} name={displayName} size={AVATAR_SIZE} />,
           })),
         ]}
       />

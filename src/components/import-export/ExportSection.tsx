@@ -20,7 +20,7 @@ import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useExpenses } from '@/hooks/useExpenses';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useToday } from '@/hooks/useToday';
-import { getPresetRange, RANGE_BOUNDS, setRangeBound } from '@/utils/search-periods';
+import { getPresetRange, RANGE_BOUNDS, setRangeBound } from '@/utils/range-presets';
 import { ExportProgress } from './ExportProgress';
 import { type ExportFormat, useExport } from './useExport';
 

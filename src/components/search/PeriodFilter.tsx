@@ -10,7 +10,7 @@ import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useRangeFormatter } from '@/hooks/useRangeFormatter';
 import { useToday } from '@/hooks/useToday';
 import { isSameRange } from '@/utils/periods';
-import { getPresetRange, PERIOD_PRESETS, setRangeBound } from '@/utils/search-periods';
+import { getPresetRange, PERIOD_PRESETS, RANGE_BOUNDS, setRangeBound } from '@/utils/range-presets';
 
 import { FilterPill } from './FilterPill';
 
@@ -18,8 +18,6 @@ export interface PeriodFilterProps {
   range: DateRange | null;
   onChange: (range: DateRange | null) => void;
 }
-
-const RANGE_BOUNDS = ['from', 'to'] as const;
 
 export function PeriodFilter({ range, onChange }: PeriodFilterProps): ReactElement {
   const { t } = useTranslation('search');

@@ -8,6 +8,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Pill } from '@/components/ui/Pill';
 import { PAGE_MARGIN } from '@/constants/theme';
 import { useMemberName } from '@/hooks/useMemberName';
+import { listLatestMemberships } from '@/utils/members';
 import { EMPTY_SEARCH_FILTERS, hasActiveFilter, type SearchFilters } from '@/utils/search';
 
 import { CategoryFilter } from './CategoryFilter';
@@ -30,8 +31,6 @@ export const SearchFilterBar = memo(function SearchFilterBar({
 }: SearchFilterBarProps): ReactElement {
   const { t } = useTranslation(['search', 'common']);
   const getMemberName = useMemberName();
-  // A member who left and rejoined has several rows.
-  const members = [...new Map(ledger.members.map((member) => [member.userId, member])).values()];
 
   return (
     <ScrollView
@@ -49,7 +48,7 @@ export const SearchFilterBar = memo(function SearchFilterBar({
       {ledger.kind === 'group' && (
         <ChoiceFilter
           name={t('filters.member')}
-          options={members.map(({ userId, displayName }) => ({
+          options={listLatestMemberships(ledger).map(({ userId, displayName }) => ({
             value: userId,
             label: getMemberName(ledger, userId),
             leading: <Avatar userId={userId} name={displayName} size={32} />,

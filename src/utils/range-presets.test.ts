@@ -1,4 +1,4 @@
-import { getPresetRange, setRangeBound } from './search-periods';
+import { getPresetRange, setRangeBound } from './range-presets';
 
 const TODAY = '2026-01-15';
 const JANUARY = { from: '2026-01-01', to: '2026-01-31' };
