@@ -98,7 +98,7 @@ test('a declined location prompt does not return', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Photo options' })).toBeVisible();
 });
 
-test('a recording stops by itself at 15 seconds and is saved as a video', async ({ page }) => {
+test('a recording stops automatically at 15 seconds and is saved as a video', async ({ page }) => {
   await openCapture(page);
   await page.getByRole('radio', { name: 'Video' }).click();
 

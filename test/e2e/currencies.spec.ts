@@ -62,7 +62,7 @@ test.describe('with a USD/KRW rate of 1350', () => {
     await expect(page.getByRole('button', { name: /^Change the rate: ₩1,553,/ })).toBeVisible();
   });
 
-  test('a typed rate is stored and offered for the next entry', async ({ page, signIn }) => {
+  test('a typed rate converts the stored amount', async ({ page, signIn }) => {
     await signIn(page, user);
     await startDollarEntry(page, '10');
     await submitRateSheet(page, 'Rate', '1400.5');
@@ -72,7 +72,17 @@ test.describe('with a USD/KRW rate of 1350', () => {
     await expect
       .poll(() => listExpenses(user))
       .toMatchObject([{ amountInLedgerCurrency: '14005' }]);
+  });
+
+  test('a typed rate is offered for the next entry', async ({ page, signIn }) => {
+    await signIn(page, user);
+    await startDollarEntry(page, '10');
+    await submitRateSheet(page, 'Rate', '1400.5');
+    await pressSave(page);
+    await expect(page.getByTestId('month-total')).toHaveText('₩14,005');
+
     await startDollarEntry(page, '1');
+
     await expect(page.getByText('1 USD = 1,400.5 KRW · your rate')).toBeVisible();
   });
 

@@ -1,21 +1,22 @@
 import type { Page } from '@playwright/test';
+import { subDays } from 'date-fns/subDays';
 import { addExpense } from '../support/entry';
 import { expect, test } from '../support/fixtures';
 import { switchLedger } from '../support/navigation';
 import { openProfileRow, pressDialogButton } from '../support/profile';
 import { createExpense, createGroup, listExpenses, readBody } from '../support/test-user';
 
-async function openGroup(page: Page) {
+async function openGroup(page: Page): Promise<void> {
   await openProfileRow(page, 'Groups');
   await page.getByRole('button', { name: /^Our home/ }).click();
 }
 
-async function openJoinScreen(page: Page) {
+async function openJoinScreen(page: Page): Promise<void> {
   await openProfileRow(page, 'Groups');
   await page.getByRole('button', { name: 'Join with a code' }).click();
 }
 
-async function submitCode(page: Page, code: string) {
+async function submitCode(page: Page, code: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Invite code' }).fill(code);
   const responsePromise = page.waitForResponse(
     (response) => response.url().endsWith('/groups/join') && response.request().method() === 'POST',
@@ -24,7 +25,7 @@ async function submitCode(page: Page, code: string) {
   await responsePromise;
 }
 
-async function returnToCalendar(page: Page) {
+async function returnToCalendar(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('tab', { name: 'Calendar' }).click();
@@ -77,7 +78,7 @@ test('asks for a new code when the code has expired', async ({
   createUser,
   signIn,
 }) => {
-  await server.setNow(new Date(Date.now() - 8 * 24 * 60 * 60 * 1000));
+  await server.setNow(subDays(new Date(), 8));
   const group = await createGroup(await createUser());
   await server.setNow(new Date());
   await signIn(page, await createUser());
@@ -180,7 +181,17 @@ test('names the members and the expense count before deleting a group', async ({
   await expect(
     page.getByText('This erases 1 expense, photos included, for Mina, Joon.'),
   ).toBeVisible();
+});
+
+test('deletes a group after the confirmation', async ({ page, createUser, signIn }) => {
+  const owner = await createUser();
+  await createGroup(owner, [await createUser({ displayName: 'Joon' })]);
+  await signIn(page, owner);
+  await openGroup(page);
+
+  await page.getByRole('button', { name: 'Delete group' }).click();
   await pressDialogButton(page, 'Delete for everyone');
+
   await expect(page.getByText('Keep one ledger together')).toBeVisible();
 });
 

@@ -2,6 +2,7 @@ import { text } from 'node:stream/consumers';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
 import { chooseCsvFile } from '../support/import-file';
+import { openProfileRow } from '../support/profile';
 import { createExpense, getToday, listExpenses } from '../support/test-user';
 
 const HISTORY_LINES = [
@@ -15,11 +16,6 @@ async function pressButton(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole('button', { name, exact: true }).click();
 }
 
-async function openScreen(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await pressButton(page, 'Import & export');
-}
-
 async function importHistory(page: Page): Promise<void> {
   await chooseCsvFile(page, 'Choose a file', HISTORY_LINES);
   await pressButton(page, 'Import 2 expenses');
@@ -28,7 +24,7 @@ async function importHistory(page: Page): Promise<void> {
 
 test('imported expenses appear in the calendar', async ({ page, createUser, signIn }) => {
   await signIn(page, await createUser());
-  await openScreen(page);
+  await openProfileRow(page, 'Import & export');
 
   await importHistory(page);
   await pressButton(page, 'Back');
@@ -37,26 +33,30 @@ test('imported expenses appear in the calendar', async ({ page, createUser, sign
   await expect(page.getByTestId('month-total')).toContainText('24,500');
 });
 
-test('the preview shows the total, the new category and each skipped row', async ({
-  page,
-  createUser,
-  signIn,
-}) => {
+test('the preview shows the total and the new category', async ({ page, createUser, signIn }) => {
   await signIn(page, await createUser());
-  await openScreen(page);
+  await openProfileRow(page, 'Import & export');
 
   await chooseCsvFile(page, 'Choose a file', HISTORY_LINES);
 
   await expect(page.getByTestId('import-total')).toContainText('24,500');
   await expect(page.getByText('Pets', { exact: true })).toBeVisible();
+});
+
+test('the preview lists a skipped row under its reason', async ({ page, createUser, signIn }) => {
+  await signIn(page, await createUser());
+  await openProfileRow(page, 'Import & export');
+  await chooseCsvFile(page, 'Choose a file', HISTORY_LINES);
+
   await pressButton(page, 'Date missing or unreadable, 1');
+
   await expect(page.getByRole('dialog')).toContainText('Row 4');
 });
 
 test('undoing a past import removes its expenses', async ({ page, createUser, signIn }) => {
   const user = await createUser();
   await signIn(page, user);
-  await openScreen(page);
+  await openProfileRow(page, 'Import & export');
   await importHistory(page);
 
   await pressButton(page, 'Undo import of history.csv');
@@ -73,7 +73,7 @@ test('a sheet imports after the user maps its columns and picks the date order',
 }) => {
   const user = await createUser();
   await signIn(page, user);
-  await openScreen(page);
+  await openProfileRow(page, 'Import & export');
   await chooseCsvFile(page, 'Choose a file', ['When,How much', '03/04/2025,7000']);
 
   await pressButton(page, 'Date, Choose');
@@ -91,7 +91,7 @@ test('a sheet imports after the user maps its columns and picks the date order',
 
 test('a refused file shows its cause', async ({ page, createUser, signIn }) => {
   await signIn(page, await createUser());
-  await openScreen(page);
+  await openProfileRow(page, 'Import & export');
 
   await chooseCsvFile(page, 'Choose a file', ['Date,Amount']);
 
@@ -102,7 +102,7 @@ test('export shares a CSV file with the expenses', async ({ page, createUser, si
   const user = await createUser();
   await createExpense(user, { note: '아이스 라떼' });
   await signIn(page, user);
-  await openScreen(page);
+  await openProfileRow(page, 'Import & export');
 
   const download = page.waitForEvent('download');
   await pressButton(page, 'Export 1 expense');

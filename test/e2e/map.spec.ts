@@ -74,7 +74,7 @@ test('opens the entry from the card of a pin while offline', async ({
   await expect(page).toHaveURL(`/expenses/${expense.id}`);
 });
 
-test('reaches every expense at one spot', async ({ page, createUser, signIn }) => {
+test('reaches every expense at one location', async ({ page, createUser, signIn }) => {
   const user = await createUser();
   const earliestExpense = await createExpense(user, { ...CITY_HALL, note: 'First visit' });
   await Promise.all(Array.from({ length: 7 }, () => createExpense(user, CITY_HALL)));

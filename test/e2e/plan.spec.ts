@@ -1,11 +1,16 @@
 import type { Page } from '@playwright/test';
+import { subDays } from 'date-fns/subDays';
 import { expect, test } from '../support/fixtures';
 import { openProfileRow } from '../support/profile';
 import { createExpense, readBody } from '../support/test-user';
 
 const BEFORE_OFFER_END = '2026-07-31T12:00:00+09:00';
 
-async function buyPlan(page: Page, buttonName: string, outcome: typeof DAYTILE_BILLING_OUTCOME) {
+async function buyPlan(
+  page: Page,
+  buttonName: string,
+  outcome: typeof DAYTILE_BILLING_OUTCOME,
+): Promise<void> {
   await page.evaluate((value) => (globalThis.DAYTILE_BILLING_OUTCOME = value), outcome);
   await page.getByRole('button', { name: buttonName }).click();
 }
@@ -16,7 +21,7 @@ test('acceptance check 10: after the trial, + shows the Plan prompt and data sta
   createUser,
   signIn,
 }) => {
-  await server.setNow(new Date(Date.now() - 8 * 24 * 60 * 60 * 1000));
+  await server.setNow(subDays(new Date(), 8));
   const user = await createUser();
   await createExpense(user);
   await server.setNow(new Date());

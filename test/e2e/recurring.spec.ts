@@ -6,6 +6,7 @@ import { pressSave, selectCurrency } from '../support/entry';
 import { expect, test } from '../support/fixtures';
 import { swipeLeft } from '../support/gestures';
 import { switchLedger } from '../support/navigation';
+import { pressDialogButton } from '../support/profile';
 import { fillRuleForm, pickRuleDate, submitAmountSheet } from '../support/recurring';
 import { createGroup, listExpenses, readBody, type TestUser } from '../support/test-user';
 
@@ -268,7 +269,7 @@ test.describe('with a rule that has two occurrences', () => {
 
   test('keeps past occurrences when the rule is deleted', async ({ page }) => {
     await page.getByRole('button', { name: 'Delete' }).click();
-    await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+    await pressDialogButton(page, 'Delete');
 
     await expect(page.getByText('Let rent record itself')).toBeVisible();
     await expect.poll(() => listRules(user)).toEqual([]);

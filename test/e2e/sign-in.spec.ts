@@ -2,25 +2,25 @@ import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
 import { createCredentials, type Credentials } from '../support/test-user';
 
-async function fillCredentials(page: Page, { email, password }: Credentials) {
+async function fillCredentials(page: Page, { email, password }: Credentials): Promise<void> {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
 }
 
-async function signUp(page: Page, credentials = createCredentials()) {
+async function signUp(page: Page, credentials = createCredentials()): Promise<void> {
   await page.getByRole('button', { name: 'Continue with email' }).click();
   await page.getByRole('radio', { name: 'I’m new' }).click();
   await fillCredentials(page, credentials);
   await page.getByRole('button', { name: 'Create account' }).click();
 }
 
-async function finishOnboarding(page: Page) {
+async function completeOnboarding(page: Page): Promise<void> {
   await page.getByRole('textbox', { name: 'Your name' }).fill('Mina');
   await page.getByRole('button', { name: 'Continue', exact: true }).click();
   await page.getByRole('button', { name: 'Open my calendar' }).click();
 }
 
-async function openProvider(page: Page, providerName: string) {
+async function openProvider(page: Page, providerName: string): Promise<Page> {
   await page.goto('/');
   const popupPromise = page.waitForEvent('popup');
   await page.getByRole('button', { name: `Continue with ${providerName}` }).click();
@@ -33,7 +33,7 @@ test('acceptance check 1: a first launch leads to an empty calendar and 7 trial 
   await page.goto('/');
 
   await signUp(page);
-  await finishOnboarding(page);
+  await completeOnboarding(page);
 
   await expect(page.getByText('Tap + to record your first expense')).toBeVisible();
   await expect(page.getByTestId('month-total')).toHaveText('₩0');
@@ -48,7 +48,7 @@ test('creates the personal ledger in the currency chosen in onboarding', async (
 
   await page.getByRole('button', { name: 'Currency' }).click();
   await page.getByRole('radio', { name: 'JPY' }).click();
-  await finishOnboarding(page);
+  await completeOnboarding(page);
 
   await expect(page.getByTestId('month-total')).toHaveText('¥0');
 });
@@ -87,7 +87,7 @@ test('returns to the referral field when its code is unknown', async ({ page }) 
   await page.goto('/invite?code=ZZZZ9999');
   await signUp(page);
 
-  await finishOnboarding(page);
+  await completeOnboarding(page);
 
   await expect(page.getByText('We couldn’t find that referral code')).toBeVisible();
   await expect(page.getByRole('textbox', { name: 'Referral code' })).toHaveValue('ZZZZ9999');
@@ -99,7 +99,7 @@ for (const providerName of ['Kakao', 'Google', 'Apple']) {
 
     await popup.getByLabel('Account name').fill(createCredentials().email.slice(0, 8));
     await popup.getByRole('button', { name: 'Continue' }).click();
-    await finishOnboarding(page);
+    await completeOnboarding(page);
 
     await expect(page.getByTestId('month-total')).toBeVisible();
   });
@@ -145,4 +145,6 @@ test('signs in with the password chosen through a reset link', async ({
   await expect(page.getByLabel('New password')).toBeHidden();
 
   await signIn(page, { email, password: 'another password' });
+
+  await expect(page.getByTestId('month-total')).toBeVisible();
 });
