@@ -1,4 +1,4 @@
-import { createStore, del, delMany, get, getMany, keys, set } from 'idb-keyval';
+import { createStore, del, delMany, get, getMany, keys, set, setMany } from 'idb-keyval';
 
 import type { KeyValueStorage } from '@/services/storage';
 
@@ -13,6 +13,7 @@ export const storage: KeyValueStorage = {
     const values = await getMany<string | undefined>([...requestedKeys], store);
     return requestedKeys.map((key, index) => [key, values[index] ?? null]);
   },
+  multiSet: (entries) => setMany(entries, store),
   multiRemove: (removedKeys) => delMany([...removedKeys], store),
   getAllKeys: () => keys<string>(store),
 };
