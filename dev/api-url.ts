@@ -1,5 +1,9 @@
 const API_PORT = 3000;
 
-export function getDevApiUrl(hostname: string): string {
-  return `http://${hostname}:${API_PORT}`;
+/**
+ * The host that serves the bundle. On a phone `@expo/metro-runtime` provides `window.location`;
+ * `expoConfig.hostUri` is absent in a debug build, which embeds its config.
+ */
+export function getDevApiUrl(): string {
+  return `http://${window.location.hostname}:${API_PORT}`;
 }

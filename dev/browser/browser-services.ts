@@ -34,7 +34,7 @@ async function selectBillingOutcome(): Promise<BillingOutcome> {
 }
 
 export async function createBrowserServices(): Promise<Services> {
-  const apiUrl = globalThis.DAYTILE_API_URL ?? getDevApiUrl(window.location.hostname);
+  const apiUrl = globalThis.DAYTILE_API_URL ?? getDevApiUrl();
   return {
     apiUrl,
     fetch: window.fetch.bind(window),
@@ -66,6 +66,7 @@ export async function createBrowserServices(): Promise<Services> {
     clipboard,
     viewSnapshot,
     haptics: { play: () => undefined },
+    appearance: { setTheme: () => undefined },
     billing: createFakeBilling({ storage, clock: systemClock, cryptography }, selectBillingOutcome),
     crashReporter: { reportError: console.error },
     maps: { ...fakeMaps, isAvailable: globalThis.DAYTILE_IS_MAP_AVAILABLE ?? true },

@@ -4,7 +4,7 @@ import type { FileReader, FileTransfer, MediaFiles } from '@/services/files';
 import { postMultipart } from '@/services/multipart';
 
 /** Reads a `blob:` or `data:` URI, which needs no network. */
-export async function readBlob(uri: string): Promise<Blob> {
+async function readBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
 }
 

@@ -1,4 +1,3 @@
-import Constants from 'expo-constants';
 import { Alert } from 'react-native';
 
 import type { MediaProcessor } from '@/services/media-processor';
@@ -23,8 +22,7 @@ function selectOutcome(): Promise<BillingOutcome> {
 }
 
 export function createPhoneServices(compressVideo: MediaProcessor['compressVideo']): Services {
-  const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`);
-  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? getDevApiUrl(hostname);
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? getDevApiUrl();
   const services = createNativeServices({ apiUrl, compressVideo });
   return { ...services, billing: createFakeBilling(services, selectOutcome) };
 }
