@@ -7,6 +7,7 @@ import { TamaguiProvider } from 'tamagui';
 import { tamaguiConfig } from '@/constants/tamagui-config';
 import { THEMES } from '@/constants/theme';
 import { usePreferences } from '@/hooks/usePreferences';
+import { useServices } from '@/hooks/useServices';
 
 const NAVIGATION_THEMES = {
   light: {
@@ -17,9 +18,14 @@ const NAVIGATION_THEMES = {
 };
 
 export function AppThemeProvider({ children }: PropsWithChildren): ReactElement {
+  const { appearance } = useServices();
   const preferredTheme = usePreferences((preferences) => preferences.theme);
   const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const themeName = preferredTheme === 'system' ? systemTheme : preferredTheme;
+
+  useEffect(() => {
+    appearance.setTheme(preferredTheme);
+  }, [appearance, preferredTheme]);
 
   useEffect(() => {
     void setBackgroundColorAsync(THEMES[themeName].background);

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { Clock } from '@daytile/domain/clock';
 
+import type { Appearance } from './appearance';
 import type { AuthBrowser } from './auth-browser';
 import type { Billing } from './billing';
 import type { CameraViewProps } from './camera';
@@ -48,6 +49,7 @@ export interface Services {
   clipboard: Clipboard;
   viewSnapshot: ViewSnapshot;
   haptics: Haptics;
+  appearance: Appearance;
   billing: Billing;
   crashReporter: CrashReporter;
   maps: Maps;

@@ -92,6 +92,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     clipboard: { copyText: doNothing },
     viewSnapshot: { captureView: async () => 'file:///cache/snapshot.png' },
     haptics: { play: doNothing },
+    appearance: { setTheme: doNothing },
     billing: unavailableBilling,
     crashReporter: { reportError: doNothing },
     maps: { isAvailable: false, MapView: () => null, Marker: () => null },

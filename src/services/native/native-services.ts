@@ -5,6 +5,7 @@ import { systemClock } from '@daytile/domain/clock';
 import type { MediaProcessor } from '../media-processor';
 import type { Services } from '../services';
 import { appState } from './app-state';
+import { appearance } from './appearance';
 import { authBrowser } from './auth-browser';
 import { backgroundTask } from './background-task';
 import { clearCaches } from './caches';
@@ -68,6 +69,7 @@ export function createNativeServices({
     clipboard,
     viewSnapshot,
     haptics,
+    appearance,
     billing: unavailableBilling,
     maps: createMaps(),
     CameraView: NativeCameraView,
