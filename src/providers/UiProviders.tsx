@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SheetHost } from '@/components/ui/SheetHost';
 import { AppThemeProvider } from './AppThemeProvider';
 import { LocaleProvider } from './LocaleProvider';
 
@@ -11,7 +11,7 @@ export function UiProviders({ children }: PropsWithChildren): ReactElement {
       <KeyboardProvider>
         <LocaleProvider>
           <AppThemeProvider>
-            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+            <SheetHost>{children}</SheetHost>
           </AppThemeProvider>
         </LocaleProvider>
       </KeyboardProvider>

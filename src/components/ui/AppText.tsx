@@ -9,6 +9,7 @@ import {
   type TextVariant,
 } from '@/constants/typography';
 import { useThemeColors } from '@/hooks/useThemeColors';
+import { Announcement } from './Announcement';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -18,6 +19,8 @@ export interface AppTextProps extends TextProps {
   flex?: number;
   /** Digits of equal width, for amounts in a list. */
   isTabular?: boolean;
+  /** Screen readers speak each change of a string child; with the `alert` role, its first value too. */
+  'aria-live'?: 'polite';
 }
 
 const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
@@ -30,6 +33,7 @@ export function AppText({
   flex,
   isTabular = false,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactElement {
   const colors = useThemeColors();
@@ -47,6 +51,11 @@ export function AppText({
         isTabular && TABULAR_STYLE,
         style,
       ]}
-    />
+    >
+      {children}
+      {textProps['aria-live'] && typeof children === 'string' && (
+        <Announcement text={children} isSpokenOnMount={textProps.role === 'alert'} />
+      )}
+    </Text>
   );
 }

@@ -45,7 +45,7 @@ export function InlineMessage({
       <Icon icon={icon} size={18} color={foreground} />
       <AppText
         role={tone === 'danger' ? 'alert' : 'status'}
-        aria-live="polite"
+        aria-live={tone === 'danger' ? 'polite' : undefined}
         variant="label"
         weight="medium"
         flex={1}

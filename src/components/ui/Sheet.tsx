@@ -6,7 +6,7 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { use, useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
@@ -17,7 +17,7 @@ import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { IsSheetOpeningContext } from './sheet-context';
+import { IsSheetOpeningContext, RegisterSheetContext } from './sheet-context';
 
 export interface SheetProps {
   isOpen: boolean;
@@ -69,8 +69,11 @@ function OpenSheet({
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const [isOpening, setIsOpening] = useState(true);
+  const registerSheet = use(RegisterSheetContext);
 
   useAndroidBack(onClose);
+  useLayoutEffect(() => registerSheet?.(), [registerSheet]);
+
   useLayoutEffect(() => {
     const modal = modalRef.current;
     Keyboard.dismiss();
