@@ -15,7 +15,6 @@ export interface UploadRequest {
   fields: Record<string, string>;
   /** Part name to local file URI. File parts follow `fields`. */
   fileUris: Record<string, string>;
-  signal?: AbortSignal;
 }
 
 export interface DownloadRequest {
