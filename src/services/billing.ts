@@ -13,7 +13,7 @@ export interface Purchase {
   receipt: string;
 }
 
-export type PurchaseResult =
+type PurchaseResult =
   { status: 'purchased'; purchase: Purchase } | { status: 'cancelled' | 'failed' | 'unavailable' };
 
 export interface Billing {

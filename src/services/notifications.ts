@@ -1,4 +1,4 @@
-export interface ScheduledNotification {
+interface ScheduledNotification {
   id: string;
   date: Date;
   title: string;

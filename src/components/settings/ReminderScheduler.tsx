@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccess } from '@/hooks/useAccess';
 import { useHasEntryToday } from '@/hooks/useHasEntryToday';
+import { usePermission } from '@/hooks/usePermission';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useProfile } from '@/hooks/useProfile';
 import { useServices } from '@/hooks/useServices';
@@ -23,6 +24,8 @@ export function ReminderScheduler(): null {
   const { plan, hasAccess } = useAccess();
   const today = useToday();
   const hasEntryToday = useHasEntryToday();
+  // iOS can reject a notification that is scheduled without permission, so a change reschedules.
+  const permissionStatus = usePermission('notifications').status;
   const dailyTime =
     preferences.isDailyReminderEnabled && hasAccess ? preferences.dailyReminderTime : null;
   const trialEndsAt =
@@ -43,7 +46,17 @@ export function ReminderScheduler(): null {
       }
     }
     scheduleMutex.runExclusive(replaceSchedule).catch(crashReporter.reportError);
-  }, [notifications, clock, crashReporter, t, today, dailyTime, hasEntryToday, trialEndsAt]);
+  }, [
+    notifications,
+    clock,
+    crashReporter,
+    t,
+    today,
+    dailyTime,
+    hasEntryToday,
+    trialEndsAt,
+    permissionStatus,
+  ]);
 
   // Android also unmounts the app when it destroys the activity, so only a sign-out cancels.
   useEffect(

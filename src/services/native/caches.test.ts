@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
 import { clearCaches } from './caches';
@@ -14,6 +14,16 @@ test('deletes a download and keeps a saved file', async () => {
   await clearCaches();
 
   expect(files.map((file) => file.exists)).toEqual([false, true]);
+});
+
+test('empties a subdirectory without deleting it', async () => {
+  const directory = new Directory(Paths.cache, 'images');
+  directory.create();
+  new File(directory, 'thumbnail.jpg').write('content');
+
+  await clearCaches();
+
+  expect([directory.exists, directory.list()]).toEqual([true, []]);
 });
 
 test('clears the cached thumbnails', async () => {

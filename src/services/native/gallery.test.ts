@@ -37,6 +37,16 @@ test('requests access to GPS tags only on Android', async () => {
   expect(mediaLocationPermission.request).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });
 
+test('leaves the selection limit to the caller on Android', async () => {
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });
+
+  await gallery.pickAssets(30);
+
+  expect(launchImageLibraryAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ selectionLimit: Platform.OS === 'android' ? 0 : 30 }),
+  );
+});
+
 test('returns the selection that outlived the activity', async () => {
   jest.mocked(getPendingResultAsync).mockResolvedValue({ canceled: false, assets: [VIDEO] });
 

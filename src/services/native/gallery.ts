@@ -10,6 +10,8 @@ import { Platform } from 'react-native';
 import type { Gallery, GalleryAsset } from '../gallery';
 import { mediaLocationPermission } from './media-location-permission';
 
+const NO_SELECTION_LIMIT = 0;
+
 function convertAsset({ uri, type, duration, exif }: ImagePickerAsset): GalleryAsset {
   return {
     uri,
@@ -25,7 +27,8 @@ export const gallery: Gallery = {
     const { assets } = await launchImageLibraryAsync({
       mediaTypes: ['images', 'videos'],
       allowsMultipleSelection: maxCount > 1,
-      selectionLimit: maxCount,
+      // Android's picker shows no limit, and the library would drop the excess without a message.
+      selectionLimit: Platform.OS === 'android' ? NO_SELECTION_LIMIT : maxCount,
       exif: true,
       // Android's default picker strips GPS tags.
       legacy: true,

@@ -10,6 +10,9 @@ const STATUS_BY_RESULT = {
   never_ask_again: 'blocked',
 } as const;
 
+/** `check` answers only granted or not, so a refusal is known from the last request alone. */
+let isBlocked = false;
+
 function isPermissionRequired(): boolean {
   return Number(Platform.Version) >= FIRST_API_LEVEL_WITH_PERMISSION;
 }
@@ -18,10 +21,13 @@ function isPermissionRequired(): boolean {
 export const mediaLocationPermission = {
   async getStatus(): Promise<PermissionStatus> {
     const isGranted = !isPermissionRequired() || (await PermissionsAndroid.check(PERMISSION));
-    return isGranted ? 'granted' : 'undetermined';
+    if (isGranted) return 'granted';
+    return isBlocked ? 'blocked' : 'undetermined';
   },
   async request(): Promise<PermissionStatus> {
     if (!isPermissionRequired()) return 'granted';
-    return STATUS_BY_RESULT[await PermissionsAndroid.request(PERMISSION)];
+    const status = STATUS_BY_RESULT[await PermissionsAndroid.request(PERMISSION)];
+    isBlocked = status === 'blocked';
+    return status;
   },
 };
