@@ -6,10 +6,7 @@ import { YStack } from 'tamagui';
 import { MAX_RECORDED_VIDEO_SEC } from '@daytile/domain/limits';
 
 import { AppText } from '@/components/ui/AppText';
-
-function formatSeconds(seconds: number): string {
-  return `0:${String(seconds).padStart(2, '0')}`;
-}
+import { formatDuration } from '@/utils/format-duration';
 
 function RecordingTimer(): ReactElement {
   const [elapsedSec, setElapsedSec] = useState(0);
@@ -24,7 +21,7 @@ function RecordingTimer(): ReactElement {
 
   return (
     <AppText role="timer" variant="label" color="onFill" isTabular>
-      {formatSeconds(elapsedSec)} / {formatSeconds(MAX_RECORDED_VIDEO_SEC)}
+      {formatDuration(elapsedSec)} / {formatDuration(MAX_RECORDED_VIDEO_SEC)}
     </AppText>
   );
 }

@@ -13,12 +13,9 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useAccount } from '@/hooks/useAccount';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCountdown } from '@/hooks/useCountdown';
+import { formatDuration } from '@/utils/format-duration';
 import { extractInviteCode } from '@/utils/invite-code';
 import { CodeInput } from './CodeInput';
-
-function formatMinutesAndSeconds(durationSec: number): string {
-  return `${Math.floor(durationSec / 60)}:${String(durationSec % 60).padStart(2, '0')}`;
-}
 
 export function JoinGroupScreen(): ReactElement {
   const { t } = useTranslation(['groups', 'common']);
@@ -64,7 +61,7 @@ export function JoinGroupScreen(): ReactElement {
         <InlineMessage
           tone="warning"
           icon={Lock}
-          message={t('join.locked', { time: formatMinutesAndSeconds(lockout.remainingSec) })}
+          message={t('join.locked', { time: formatDuration(lockout.remainingSec) })}
         />
       )}
       {joining.error ? (
