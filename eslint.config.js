@@ -57,6 +57,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // The logos of this package share one declaration file, which the rule takes for one module.
+    files: ['src/components/auth/provider-brands.ts'],
+    rules: { 'import/no-duplicates': 'off' },
+  },
+  {
     // Playwright names the callback of a fixture `use` and requires an object pattern before it.
     files: ['test/support/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },

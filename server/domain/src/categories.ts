@@ -167,3 +167,26 @@ export function findCounterpartCategory<T extends NamedCategory & { isOther: boo
     targetCategories.find(({ isOther }) => isOther)
   );
 }
+
+/** A default category stays translated while `name` is its default name in some language. */
+export function renameCategory(
+  { name: currentName, defaultKey }: NamedCategory,
+  name: string | undefined,
+): NamedCategory {
+  const defaultNames = defaultKey ? Object.values(DEFAULT_CATEGORIES[defaultKey].names) : [];
+  const isRenamed = name !== undefined && !defaultNames.includes(name);
+  return isRenamed ? { name, defaultKey: null } : { name: currentName, defaultKey };
+}
+
+/** Categories that `categoryIds` omits, such as another member's new one, follow in their old order. */
+export function applyCategoryOrder<T extends { id: string; sortOrder: number }>(
+  categories: readonly T[],
+  categoryIds: readonly string[],
+): T[] {
+  function getRank({ id, sortOrder }: T): number {
+    return categoryIds.includes(id) ? categoryIds.indexOf(id) : categoryIds.length + sortOrder;
+  }
+  return [...categories]
+    .sort((left, right) => getRank(left) - getRank(right))
+    .map((category, sortOrder) => ({ ...category, sortOrder }));
+}

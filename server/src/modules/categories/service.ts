@@ -1,4 +1,4 @@
-import { DEFAULT_CATEGORIES } from '@daytile/domain/categories';
+import { applyCategoryOrder, renameCategory } from '@daytile/domain/categories';
 import { MAX_CATEGORY_COUNT } from '@daytile/domain/limits';
 import { and, eq } from 'drizzle-orm';
 import { defineBulkUpdate } from '../../db/bulk';
@@ -77,11 +77,6 @@ export async function createCategory(
   return category;
 }
 
-/** A form sends the name that it showed, which is a translation for a default category. */
-function isDefaultName({ defaultKey }: Category, name: string): boolean {
-  return defaultKey !== null && Object.values(DEFAULT_CATEGORIES[defaultKey].names).includes(name);
-}
-
 export async function updateCategory(
   tx: Transaction,
   userId: string,
@@ -89,11 +84,10 @@ export async function updateCategory(
   { name, ...changes }: CategoryChanges,
 ): Promise<Category> {
   const { ledger, row } = await lockCategory(tx, userId, id);
-  const isRenamed = name !== undefined && !isDefaultName(row, name);
   return getFirstRow(
     await tx
       .update(categories)
-      .set({ ...changes, ...(isRenamed && { name, defaultKey: null }), version: ledger.version })
+      .set({ ...changes, ...renameCategory(row, name), version: ledger.version })
       .where(eq(categories.id, id))
       .returning(categoryColumns),
   );
@@ -106,12 +100,7 @@ export async function reorderCategories(
   categoryIds: readonly string[],
 ): Promise<Category[]> {
   const { version } = await lockMemberLedger(tx, userId, ledgerId);
-  function getRank({ id }: Category): number {
-    return categoryIds.includes(id) ? categoryIds.indexOf(id) : categoryIds.length;
-  }
-  const ordered = (await listCategories(tx, ledgerId))
-    .sort((left, right) => getRank(left) - getRank(right))
-    .map((category, sortOrder) => ({ ...category, sortOrder }));
+  const ordered = applyCategoryOrder(await listCategories(tx, ledgerId), categoryIds);
   await updateCategories(
     tx,
     ordered.map((category) => ({ ...category, version })),
