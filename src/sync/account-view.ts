@@ -21,7 +21,7 @@ import {
   reassignDeletedCategories,
 } from './overlay';
 import { findLedgerRate } from './rate-cache';
-import { listOccurrences, overlayRules, toExpense } from './rule-overlay';
+import { listOccurrences, overlayRules, createOccurrenceExpense } from './rule-overlay';
 
 const EMPTY_RECORD = createEmptyRecord();
 
@@ -99,7 +99,7 @@ export function createAccountView(store: AccountStore, userId: string): AccountV
         .filter(({ rule }) => rule.authorId === userId)
         .map((occurrence) => {
           const quote = findLedgerRate({ rates, typedRates: {} }, ledger, occurrence.rule.currency);
-          return toExpense(occurrence, quote?.rate ?? null, ledger.currency);
+          return createOccurrenceExpense(occurrence, quote?.rate ?? null, ledger.currency);
         });
     });
   }

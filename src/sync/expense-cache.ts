@@ -7,15 +7,13 @@ import { type AccountState, type AccountStore, getMonthKey } from './account-sta
 import { CorruptValueError, type JsonStorage } from './json-storage';
 import { readMonthIndex } from './month-index';
 import {
-  clearShard,
   listStoredMonths,
   type MonthShard,
   readShard,
+  replaceShards,
   type RowChanges,
 } from './month-shards';
 import { waitForAll } from './tasks';
-
-type UpdateShard = (month: string, shard: MonthShard, changes: RowChanges) => Promise<void>;
 
 /** The server's expenses on the device, sharded by ledger and month and loaded on demand. */
 export interface ExpenseCache {
@@ -48,12 +46,16 @@ export function createExpenseCache(storage: JsonStorage, store: AccountStore): E
     if (months.every((month) => isLoaded(ledgerId, month))) return;
     await mutex.runExclusive(async () => {
       const loadedMonths: AccountState['months'] = {};
-      for (const month of months.filter((candidate) => !isLoaded(ledgerId, candidate))) {
-        const monthKey = getMonthKey(ledgerId, month);
-        const shard = await readShard(storage, ledgerId, month).catch(ignoreCorruption);
-        if (shard) loadedShards.set(monthKey, shard);
-        loadedMonths[monthKey] = shard?.listRows() ?? null;
-      }
+      await Promise.all(
+        months
+          .filter((month) => !isLoaded(ledgerId, month))
+          .map(async (month) => {
+            const monthKey = getMonthKey(ledgerId, month);
+            const shard = await readShard(storage, ledgerId, month).catch(ignoreCorruption);
+            if (shard) loadedShards.set(monthKey, shard);
+            loadedMonths[monthKey] = shard?.listRows() ?? null;
+          }),
+      );
       publishMonths(loadedMonths);
     });
   }
@@ -67,23 +69,6 @@ export function createExpenseCache(storage: JsonStorage, store: AccountStore): E
         months.filter((month) => month !== null),
       );
     }
-  }
-
-  /** Runs `write` and then publishes the loaded months that it changed, also after a failure. */
-  async function writeShards(
-    ledgerId: string,
-    write: (updateShard: UpdateShard) => Promise<void>,
-  ): Promise<void> {
-    const changedMonths: AccountState['months'] = {};
-    await write(async (month, shard, changes) => {
-      const monthKey = getMonthKey(ledgerId, month);
-      // After a failed write, only storage knows the chunks.
-      loadedShards.delete(monthKey);
-      await shard.applyChanges(changes);
-      if (!isLoaded(ledgerId, month)) return;
-      loadedShards.set(monthKey, shard);
-      changedMonths[monthKey] = shard.listRows();
-    }).finally(() => publishMonths(changedMonths));
   }
 
   /** Removals, then the index, then rows: at any point a stored row is in the month indexed for it. */
@@ -119,28 +104,38 @@ export function createExpenseCache(storage: JsonStorage, store: AccountStore): E
       index.setMonth(id, newMonth);
     }
 
-    await writeShards(ledgerId, async (updateShard) => {
-      const updateMonths = (changesByMonth: Map<string, RowChanges>): Promise<void> =>
-        waitForAll(
-          [...changesByMonth].map(async ([month, monthChanges]) =>
-            updateShard(month, await getShard(month), monthChanges),
-          ),
-        );
-      await updateMonths(removalsByMonth);
+    const changedMonths: AccountState['months'] = {};
+    async function updateMonth([month, monthChanges]: [string, RowChanges]): Promise<void> {
+      const monthKey = getMonthKey(ledgerId, month);
+      const shard = await getShard(month);
+      // After a failed write, only storage knows the chunks.
+      loadedShards.delete(monthKey);
+      await shard.applyChanges(monthChanges);
+      if (!isLoaded(ledgerId, month)) return;
+      loadedShards.set(monthKey, shard);
+      changedMonths[monthKey] = shard.listRows();
+    }
+    try {
+      await waitForAll([...removalsByMonth].map(updateMonth));
       await index.save();
-      await updateMonths(rowsByMonth);
-    });
+      await waitForAll([...rowsByMonth].map(updateMonth));
+    } finally {
+      publishMonths(changedMonths);
+    }
   }
 
-  function replaceMonths(ledgerId: string, rowsByMonth: Map<string, Expense[]>): Promise<void> {
-    return writeShards(ledgerId, (updateShard) =>
-      waitForAll(
-        [...rowsByMonth].map(async ([month, rows]) => {
-          const changes = new Map(rows.map((row) => [row.id, row]));
-          await updateShard(month, await clearShard(storage, ledgerId, month), changes);
-        }),
-      ),
-    );
+  async function replaceMonths(
+    ledgerId: string,
+    rowsByMonth: Map<string, Expense[]>,
+  ): Promise<void> {
+    const changedMonths: AccountState['months'] = {};
+    for (const [month, rows] of rowsByMonth) {
+      const monthKey = getMonthKey(ledgerId, month);
+      loadedShards.delete(monthKey);
+      if (isLoaded(ledgerId, month)) changedMonths[monthKey] = rows;
+    }
+    await replaceShards(storage, ledgerId, rowsByMonth);
+    publishMonths(changedMonths);
   }
 
   async function clearLedger(ledgerId: string): Promise<void> {

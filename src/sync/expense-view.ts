@@ -61,7 +61,7 @@ export function createExpenseView(store: AccountStore, sources: ExpenseSources):
       const unstoredOccurrences = occurrences
         .filter(({ date }) => date.startsWith(month))
         .filter((occurrence) => !serverRows.some(({ id }) => id === occurrence.id));
-      return reassignDeletedCategories([...serverRows, ...unstoredOccurrences], categories).sort(
+      return reassignDeletedCategories(serverRows.concat(unstoredOccurrences), categories).sort(
         compareExpenses,
       );
     });
@@ -76,9 +76,11 @@ export function createExpenseView(store: AccountStore, sources: ExpenseSources):
       getMonthKey(ledgerId, month),
       [baseRows, queuedExpenses, categories],
       () => {
-        const unchangedRows = baseRows.filter(({ id }) => !queuedExpenses.has(id));
         const queuedRows = listQueuedRows(ledgerId).filter(({ date }) => date.startsWith(month));
-        if (queuedRows.length === 0) return unchangedRows;
+        const isQueued = ({ id }: Expense): boolean => queuedExpenses.has(id);
+        const hasQueuedBaseRow = queuedExpenses.size > 0 && baseRows.some(isQueued);
+        if (queuedRows.length === 0 && !hasQueuedBaseRow) return baseRows;
+        const unchangedRows = baseRows.filter((row) => !isQueued(row));
         return [...unchangedRows, ...reassignDeletedCategories(queuedRows, categories)].sort(
           compareExpenses,
         );

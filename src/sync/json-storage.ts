@@ -14,6 +14,8 @@ export interface JsonStorage {
   /** Leaves out absent keys and unreadable values. */
   readValid<T>(keys: string[]): Promise<Map<string, T>>;
   write(key: string, value: unknown): Promise<void>;
+  /** One storage call, which is much faster than one per key but not atomic. */
+  writeAll(entries: [string, unknown][]): Promise<void>;
   remove(keys: string[]): Promise<void>;
   /** Waits for the writes in progress and rejects later ones. */
   close(): Promise<void>;
@@ -41,11 +43,12 @@ export async function openJsonStorage(
   scope: string,
 ): Promise<JsonStorage> {
   const scopePrefix = `${FORMAT_PREFIX}${scope}/`;
-  const storedKeys = new Set(
-    (await storage.getAllKeys())
+  async function readKeys(): Promise<string[]> {
+    return (await storage.getAllKeys())
       .filter((key) => key.startsWith(scopePrefix))
-      .map((key) => key.slice(scopePrefix.length)),
-  );
+      .map((key) => key.slice(scopePrefix.length));
+  }
+  const storedKeys = new Set(await readKeys());
   const runningWrites = new Set<Promise<void>>();
   let isClosed = false;
 
@@ -84,6 +87,23 @@ export async function openJsonStorage(
       storedKeys.add(key);
     },
 
+    async writeAll(entries) {
+      if (entries.length === 0) return;
+      const keys = entries.map(([key]) => key);
+      try {
+        await trackWrite(`${keys.length} keys`, () =>
+          storage.multiSet(
+            entries.map(([key, value]) => [scopePrefix + key, JSON.stringify(value)]),
+          ),
+        );
+      } catch (error) {
+        const writtenKeys = (await readKeys()).filter((key) => keys.includes(key));
+        writtenKeys.forEach((key) => storedKeys.add(key));
+        throw error;
+      }
+      keys.forEach((key) => storedKeys.add(key));
+    },
+
     async remove(keys) {
       if (keys.length === 0) return;
       await trackWrite(`${keys.length} keys`, () =>
@@ -102,4 +122,11 @@ export async function openJsonStorage(
 /** For a value that can be fetched or entered again, so an unreadable one counts as absent. */
 export async function readOptional<T>(storage: JsonStorage, key: string): Promise<T | null> {
   return (await storage.readValid<T>([key])).get(key) ?? null;
+}
+
+/** Empty for an absent key. Rejects with `CorruptValueError` for a value that is no array. */
+export async function readList<T>(storage: JsonStorage, key: string): Promise<T[]> {
+  const items = (await storage.read<T[]>(key)) ?? [];
+  if (!Array.isArray(items)) throw new CorruptValueError(`key ${key} holds no array`);
+  return items;
 }

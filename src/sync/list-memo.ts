@@ -12,8 +12,9 @@ export function createListMemo<T>(): ListMemo<T> {
     if (previous?.inputs.every((input, index) => input === inputs[index])) return previous.rows;
     const rows = compute();
     const isUnchanged =
-      previous?.rows.length === rows.length &&
-      rows.every((row, index) => shallow(row, previous.rows[index]));
+      previous?.rows === rows ||
+      (previous?.rows.length === rows.length &&
+        rows.every((row, index) => shallow(row, previous.rows[index])));
     const entry = { inputs, rows: isUnchanged ? previous.rows : rows };
     entries.set(key, entry);
     return entry.rows;

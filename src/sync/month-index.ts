@@ -1,11 +1,10 @@
-import type { JsonStorage } from './json-storage';
-import { waitForAll } from './tasks';
+import { type JsonStorage, readList } from './json-storage';
 
 /** The last hex digit of an id selects its bucket. */
 const BUCKET_NAMES = [...'0123456789abcdef'];
 
-/** Expense id to month. */
-type Bucket = Record<string, string>;
+/** Expense id to month; stored as a list of entries. */
+type Bucket = Map<string, string>;
 
 /** The part of a ledger's index that covers some expense ids. */
 export interface MonthIndex {
@@ -27,25 +26,25 @@ export async function readMonthIndex(
 
   await Promise.all(
     [...new Set(expenseIds?.map(getBucketName) ?? BUCKET_NAMES)].map(async (name) => {
-      buckets.set(name, (await storage.read<Bucket>(getBucketKey(name))) ?? {});
+      buckets.set(name, new Map(await readList<[string, string]>(storage, getBucketKey(name))));
     }),
   );
 
   return {
-    getMonth: (expenseId) => buckets.get(getBucketName(expenseId))?.[expenseId] ?? null,
+    getMonth: (expenseId) => buckets.get(getBucketName(expenseId))?.get(expenseId) ?? null,
 
     setMonth(expenseId, month) {
       const name = getBucketName(expenseId);
       const bucket = buckets.get(name);
       if (!bucket) throw new Error(`expenseId ${expenseId} is not among expenseIds`);
-      if (month === null) delete bucket[expenseId];
-      else bucket[expenseId] = month;
+      if (month === null) bucket.delete(expenseId);
+      else bucket.set(expenseId, month);
       changedNames.add(name);
     },
 
     save: () =>
-      waitForAll(
-        [...changedNames].map((name) => storage.write(getBucketKey(name), buckets.get(name))),
+      storage.writeAll(
+        [...changedNames].map((name) => [getBucketKey(name), [...(buckets.get(name) ?? [])]]),
       ),
   };
 }

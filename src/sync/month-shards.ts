@@ -1,7 +1,6 @@
 import type { Expense } from '@/api/types';
 
-import { CorruptValueError, type JsonStorage } from './json-storage';
-import { waitForAll } from './tasks';
+import { type JsonStorage, readList } from './json-storage';
 
 /** The largest row is about 2.4 KB of JSON, which keeps a value under 1 MB. */
 const MAX_CHUNK_ROW_COUNT = 400;
@@ -63,7 +62,7 @@ function createShard(
       if (addedRows.length > 0) changedChunks.set(key, [...rows, ...addedRows]);
     }
 
-    await waitForAll([...changedChunks].map(([key, rows]) => storage.write(key, rows)));
+    await storage.writeAll([...changedChunks]);
     changedChunks.forEach((rows, key) => chunks.set(key, rows));
   }
 
@@ -77,22 +76,29 @@ export async function readShard(
 ): Promise<MonthShard> {
   const chunkPrefix = getChunkPrefix(ledgerId, month);
   const chunks = await Promise.all(
-    storage.listKeys(chunkPrefix).map(async (key): Promise<[string, Expense[]]> => {
-      const rows = await storage.read<Expense[]>(key);
-      if (!Array.isArray(rows)) throw new CorruptValueError(`key ${key} holds no array`);
-      return [key, rows];
-    }),
+    storage
+      .listKeys(chunkPrefix)
+      .map(async (key) => [key, await readList<Expense>(storage, key)] as const),
   );
   return createShard(storage, chunkPrefix, new Map(chunks));
 }
 
-/** Removes what is stored for the month, and returns its empty shard. */
-export async function clearShard(
+/** Not atomic: repeat it after an interruption. */
+export async function replaceShards(
   storage: JsonStorage,
   ledgerId: string,
-  month: string,
-): Promise<MonthShard> {
-  const chunkPrefix = getChunkPrefix(ledgerId, month);
-  await storage.remove(storage.listKeys(chunkPrefix));
-  return createShard(storage, chunkPrefix, new Map());
+  rowsByMonth: Map<string, Expense[]>,
+): Promise<void> {
+  const oldKeys: string[] = [];
+  const chunks: [string, Expense[]][] = [];
+  for (const [month, rows] of rowsByMonth) {
+    const chunkPrefix = getChunkPrefix(ledgerId, month);
+    oldKeys.push(...storage.listKeys(chunkPrefix));
+    for (let start = 0; start < rows.length; start += MAX_CHUNK_ROW_COUNT) {
+      const key = chunkPrefix + start / MAX_CHUNK_ROW_COUNT;
+      chunks.push([key, rows.slice(start, start + MAX_CHUNK_ROW_COUNT)]);
+    }
+  }
+  await storage.remove(oldKeys);
+  await storage.writeAll(chunks);
 }

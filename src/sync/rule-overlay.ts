@@ -3,7 +3,7 @@ import { parseLocalDate } from '@daytile/domain/dates';
 import { convertAmount } from '@daytile/domain/money';
 import {
   getLastGeneratedDateAfterChange,
-  getOccurrenceId,
+  getOccurrenceFields,
   listDueDates,
 } from '@daytile/domain/recurrence';
 
@@ -56,31 +56,20 @@ export function overlayRules(
   return { rules: [...rulesById.values()], occurrences };
 }
 
-export function toExpense(
+export function createOccurrenceExpense(
   { rule, date }: Occurrence,
   fxRate: string | null,
   ledgerCurrency: CurrencyCode,
 ): Expense {
-  const { ledgerId, authorId, payerId, categoryId, amount, currency, isFixed } = rule;
   const createdAt = parseLocalDate(date).toISOString();
   return {
-    id: getOccurrenceId(rule.id, date),
-    ledgerId,
-    authorId,
-    payerId,
-    categoryId,
-    amount,
-    currency,
+    ...getOccurrenceFields(rule, date),
     fxRate,
-    amountInLedgerCurrency: fxRate && convertAmount(amount, fxRate, ledgerCurrency),
-    date,
-    note: rule.name,
-    isFixed,
+    amountInLedgerCurrency: fxRate && convertAmount(rule.amount, fxRate, ledgerCurrency),
     media: null,
     lat: null,
     lng: null,
     placeLabel: null,
-    recurringId: rule.id,
     createdAt,
     updatedAt: createdAt,
   };

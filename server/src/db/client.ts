@@ -25,6 +25,8 @@ export function createPool(databaseUrl: string, poolSize: number, logger: Logger
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    // Queries that a transaction starts together share one round trip.
+    pipeline: true,
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg-pool awaits the result
     onConnect: configureConnection,
   });

@@ -41,6 +41,20 @@ describe('joining', () => {
     expect((await fetchLedger(member, ledger)).members).toMatchObject(expectedMembers);
   });
 
+  test("gives a membership's months in the owner's time zone", async () => {
+    const startTime = server.clock.getNow();
+    onTestFinished(() => server.clock.setNow(startTime));
+    server.clock.setNow('2026-01-31T20:00:00Z');
+    const owner = await createTestUser(server, { timeZone: 'Asia/Seoul' });
+    const member = await createTestUser(server, { timeZone: 'America/New_York' });
+    const ledger = await createGroup(owner);
+
+    await postJoin(member, ledger.inviteCode).expect(200);
+
+    const { members } = await fetchLedger(member, ledger);
+    expect(members.at(-1)).toMatchObject({ firstMonth: '2026-02', lastMonth: null });
+  });
+
   test('refuses a second join by a member', async () => {
     const { member, ledger } = await createGroupFixture(server);
 

@@ -37,7 +37,15 @@ export function createLedgerRow(ownerId: string, fields: Partial<Ledger> = {}): 
     version: 0,
     hasExpenses: false,
     members: [
-      { userId: ownerId, displayName: 'Mina', role: 'owner', joinedAt: START_TIME, leftAt: null },
+      {
+        userId: ownerId,
+        displayName: 'Mina',
+        role: 'owner',
+        joinedAt: START_TIME,
+        leftAt: null,
+        firstMonth: START_TIME.slice(0, 7),
+        lastMonth: null,
+      },
     ],
     ...fields,
   };

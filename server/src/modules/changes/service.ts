@@ -62,20 +62,27 @@ async function readPage(
   const cursor = query.cursor ? parseCursor(query.cursor, ledger) : undefined;
   const skipsHistory = cursor === undefined && query.skipHistory === 'true';
   const start = cursor ?? createStartCursor(ledger.epoch, skipsHistory ? ledger.version : 0);
-  const pageEnd = await findPageEnd(tx, ledgerId, start, query.limit);
+  const [pageEnd, unpagedChanges] = await Promise.all([
+    findPageEnd(tx, ledgerId, start, query.limit),
+    readUnpagedChanges(tx, ledgerId, start.snapshotVersion),
+  ]);
   const end = pageEnd ?? getEndPosition(ledger.version);
+  const [expenseRows, tombstoneRows] = await Promise.all([
+    selectExpenses(tx, isInRange(expenses, ledgerId, start, end)),
+    tx
+      .select({ entity: tombstones.entity, id: tombstones.id })
+      .from(tombstones)
+      .where(isInRange(tombstones, ledgerId, start, end)),
+  ]);
 
   return {
     cursor: formatCursor({ epoch: ledger.epoch, snapshotVersion: ledger.version, ...end }),
     version: ledger.version,
     hasMore: pageEnd !== undefined,
     isReset: Boolean(query.cursor) && cursor === undefined,
-    expenses: await selectExpenses(tx, isInRange(expenses, ledgerId, start, end)),
-    tombstones: await tx
-      .select({ entity: tombstones.entity, id: tombstones.id })
-      .from(tombstones)
-      .where(isInRange(tombstones, ledgerId, start, end)),
-    ...(await readUnpagedChanges(tx, ledgerId, start.snapshotVersion)),
+    expenses: expenseRows,
+    tombstones: tombstoneRows,
+    ...unpagedChanges,
     skippedMonths: skipsHistory ? await countExpensesByMonth(tx, ledgerId) : undefined,
   };
 }

@@ -49,11 +49,12 @@ export async function readUnpagedChanges(
   version: number,
 ): Promise<UnpagedChanges> {
   const values = { ledgerId, version };
-  return {
-    categories: await selectChangedCategories(tx, values),
-    recurring: await selectChangedRules(tx, values),
-    dayCovers: await selectChangedDayCovers(tx, values),
-    budgets: await selectChangedBudgets(tx, values),
-    settlements: await selectChangedSettlements(tx, values),
-  };
+  const [categories, recurring, dayCovers, budgets, settlements] = await Promise.all([
+    selectChangedCategories(tx, values),
+    selectChangedRules(tx, values),
+    selectChangedDayCovers(tx, values),
+    selectChangedBudgets(tx, values),
+    selectChangedSettlements(tx, values),
+  ]);
+  return { categories, recurring, dayCovers, budgets, settlements };
 }

@@ -63,7 +63,7 @@ function resolveMediaId(
 }
 
 /** In order: the device's rate, the stored rate while the currency is unchanged, the rate table. */
-function resolveRate(
+function chooseRate(
   state: BatchState,
   ledger: MemberLedger,
   row: ExpenseRow,
@@ -93,7 +93,7 @@ function applyChanges(state: BatchState, row: ExpenseRow, changes: ExpenseChange
     categoryId: state.categories.resolveCategoryId(ledger.id, changes.categoryId ?? row.categoryId),
     amount,
     currency,
-    ...createConversion(amount, resolveRate(state, ledger, row, changes), ledger.currency),
+    ...createConversion(amount, chooseRate(state, ledger, row, changes), ledger.currency),
     date,
     note: resolveText(changes.note, row.note),
     isFixed,

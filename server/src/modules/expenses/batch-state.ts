@@ -107,12 +107,17 @@ export async function loadBatchState(
   now: Date,
 ): Promise<BatchState> {
   const ledgers = new Map(lockedLedgers.map((ledger) => [ledger.id, ledger]));
-  const rows = await selectRows(tx, { ids: mutations.map(getExpenseId) });
-  const storedRows = new Map(rows.map((row) => [row.id, row]));
   const categoryIds = new Set(
     mutations.flatMap((mutation) => getFields(mutation).categoryId ?? []),
   );
   const needsRates = mutations.some((mutation) => mayNeedStoredRate(mutation, ledgers));
+  const [rows, storedTombstones, categories, findRate] = await Promise.all([
+    selectRows(tx, { ids: mutations.map(getExpenseId) }),
+    loadTombstones(tx, mutations),
+    loadCategoryLookup(tx, ledgers.keys(), categoryIds),
+    needsRates ? loadRateLookup(tx) : createRateLookup([]),
+  ]);
+  const storedRows = new Map(rows.map((row) => [row.id, row]));
   return {
     user,
     now,
@@ -120,9 +125,9 @@ export async function loadBatchState(
     storedRows,
     rows: new Map(storedRows),
     movedIds: new Set(),
-    tombstones: await loadTombstones(tx, mutations),
-    categories: await loadCategoryLookup(tx, ledgers.keys(), categoryIds),
-    findRate: needsRates ? await loadRateLookup(tx) : createRateLookup([]),
+    tombstones: storedTombstones,
+    categories,
+    findRate,
     refusedMediaKeys: await reserveNewMedia(tx, user.id, storedRows, mutations),
   };
 }

@@ -34,7 +34,7 @@ export async function selectExpenses(
   const { rows } = await executor.execute<Omit<Expense, 'media'> & { media: MediaFields | null }>(
     sql`${SELECT_EXPENSES} where ${condition} order by date, created_at, id`,
   );
-  return rows.map((row) => ({ ...row, media: row.media && serializeMedia(row.media) }));
+  return rows.map((row) => Object.assign(row, { media: row.media && serializeMedia(row.media) }));
 }
 
 export async function getExpense(executor: Executor, userId: string, id: string): Promise<Expense> {

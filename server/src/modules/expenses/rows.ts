@@ -12,12 +12,11 @@ export const insertExpenses = defineBulkInsert(expenses);
 
 export const updateExpenses = defineBulkUpdate(expenses);
 
-/** Returns the count of deleted rows. */
 export async function deleteImportedExpenses(
   tx: Transaction,
   ledger: LockedLedger,
   importId: string,
-): Promise<number> {
+): Promise<void> {
   const deletedRows = await tx
     .delete(expenses)
     .where(and(eq(expenses.ledgerId, ledger.id), eq(expenses.importId, importId)))
@@ -26,5 +25,4 @@ export async function deleteImportedExpenses(
     tx,
     deletedRows.map(({ id }) => createTombstone(ledger, 'expense', id)),
   );
-  return deletedRows.length;
 }

@@ -4,7 +4,7 @@ import type { Transaction } from '../../db/client';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
 import type { RateLimit } from '../../http/rate-limiter';
-import { addMembers, lockLedgers, type MemberLedger } from '../ledgers/lock';
+import { loadMembers, lockLedgers, type MemberLedger } from '../ledgers/lock';
 import { getLedger } from '../ledgers/queries';
 import type { Ledger } from '../ledgers/schemas';
 import { addMember } from '../ledgers/service';
@@ -36,7 +36,7 @@ async function lockInvitingGroup(
   if (isInviteCodeExpired(inviteCode, now))
     return new ApiError(410, 'invite_code_expired', 'invite code has expired');
 
-  const [ledger] = await addMembers(tx, await lockLedgers(tx, [inviteCode.ledgerId]));
+  const [ledger] = await loadMembers(tx, await lockLedgers(tx, [inviteCode.ledgerId]));
   // The owner can replace the code while this transaction waits for the lock.
   const currentCode = await findInviteCode(tx, code);
   return ledger && currentCode?.ledgerId === ledger.id ? ledger : unknownCodeError;

@@ -6,7 +6,7 @@ import { ledgers } from '../../db/schema/ledgers';
 import { media } from '../../db/schema/media';
 import { mutationOutcomes } from '../../db/schema/mutation-outcomes';
 import { endMembership } from '../groups/members';
-import { addMembers, lockLedgersOfParticipant, type MemberLedger } from './lock';
+import { loadMembers, lockLedgersOfParticipant, type MemberLedger } from './lock';
 import { deleteLedgerRows } from './service';
 
 /** An owner can attach media to another author's expense, so the uploader counts as well. */
@@ -56,7 +56,7 @@ export async function removeUserFromLedgers(
   userId: string,
   now: Date,
 ): Promise<void> {
-  for (const ledger of await addMembers(tx, await lockLedgersOfParticipant(tx, userId)))
+  for (const ledger of await loadMembers(tx, await lockLedgersOfParticipant(tx, userId)))
     await removeUserFromLedger(tx, ledger, userId, now);
   await tx.delete(mutationOutcomes).where(eq(mutationOutcomes.userId, userId));
   await tx.delete(groupDeletionNotices).where(eq(groupDeletionNotices.userId, userId));

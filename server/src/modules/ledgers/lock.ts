@@ -80,7 +80,10 @@ export function lockLedgersOfParticipant(tx: Transaction, userId: string): Promi
 }
 
 /** A separate statement, because the locking statement's snapshot predates its wait for the lock. */
-export async function addMembers(tx: Transaction, locked: LockedLedger[]): Promise<MemberLedger[]> {
+export async function loadMembers(
+  tx: Transaction,
+  locked: LockedLedger[],
+): Promise<MemberLedger[]> {
   if (locked.length === 0) return [];
   const periods = await selectMemberships(tx, { ledgerIds: locked.map(({ id }) => id) });
   return locked.map((ledger) => {
@@ -100,7 +103,7 @@ export async function lockMemberLedgers(
   ledgerIds: Iterable<string>,
 ): Promise<MemberLedger[]> {
   const locked = await lockByIdsAndMember(tx, { userId, ledgerIds: [...ledgerIds] });
-  return (await addMembers(tx, locked)).filter(({ memberIds }) => memberIds.includes(userId));
+  return (await loadMembers(tx, locked)).filter(({ memberIds }) => memberIds.includes(userId));
 }
 
 /** Throws 404 `ledger_not_found` unless the user is a member. */

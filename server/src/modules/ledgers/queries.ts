@@ -1,3 +1,4 @@
+import { getDateInTimeZone, getMonthOfDate } from '@daytile/domain/dates';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../db/bulk';
 import type { Executor } from '../../db/client';
@@ -10,14 +11,18 @@ import { createNotFoundError } from './errors';
 import { isLedgerOfUser } from './lock';
 import type { Ledger, LedgerList } from './schemas';
 
-export const hasExpenses = sql<boolean>`exists (select from ${expenses} where ${eq(expenses.ledgerId, ledgers.id)})`;
+/** The ordering selects the index; `exists` can scan the rows of every other ledger first. */
+export const hasExpenses = sql<boolean>`(
+  select true from ${expenses} where ${eq(expenses.ledgerId, ledgers.id)} order by date limit 1
+) is not null`;
 
 const userIdPlaceholder = sql.placeholder('userId');
 
 const selectUserLedgers = defineQuery((executor) =>
   executor
-    .select({ ledger: ledgers, invite: inviteCodes, hasExpenses })
+    .select({ ledger: ledgers, invite: inviteCodes, hasExpenses, timeZone: users.timeZone })
     .from(ledgers)
+    .innerJoin(users, eq(users.id, ledgers.ownerId))
     .leftJoin(
       inviteCodes,
       and(eq(inviteCodes.ledgerId, ledgers.id), eq(ledgers.ownerId, userIdPlaceholder)),
@@ -49,11 +54,15 @@ const selectMemberLedgerRow = defineQuery((executor) =>
     .where(and(eq(ledgers.id, sql.placeholder('ledgerId')), isLedgerOfUser(userIdPlaceholder))),
 );
 
+function getMonthInTimeZone(instant: Date, timeZone: string): string {
+  return getMonthOfDate(getDateInTimeZone(instant, timeZone));
+}
+
 async function selectLedgers(executor: Executor, userId: string): Promise<Ledger[]> {
   const rows = await selectUserLedgers(executor, { userId });
   const periods = await selectPeriods(executor, { ledgerIds: rows.map(({ ledger }) => ledger.id) });
 
-  return rows.map(({ ledger, invite, hasExpenses }) => ({
+  return rows.map(({ ledger, invite, hasExpenses, timeZone }) => ({
     id: ledger.id,
     kind: ledger.kind,
     name: ledger.name,
@@ -72,6 +81,8 @@ async function selectLedgers(executor: Executor, userId: string): Promise<Ledger
         role: period.userId === ledger.ownerId && period.leftAt === null ? 'owner' : 'member',
         joinedAt: period.joinedAt.toISOString(),
         leftAt: period.leftAt?.toISOString() ?? null,
+        firstMonth: getMonthInTimeZone(period.joinedAt, timeZone),
+        lastMonth: period.leftAt && getMonthInTimeZone(period.leftAt, timeZone),
       })),
   }));
 }

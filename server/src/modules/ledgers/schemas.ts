@@ -9,6 +9,8 @@ const memberSchema = z
     role: z.enum(['owner', 'member']),
     joinedAt: z.iso.datetime(),
     leftAt: z.iso.datetime().nullable(),
+    firstMonth: z.string().describe("The month of joinedAt in the owner's time zone."),
+    lastMonth: z.string().nullable().describe("The month of leftAt in the owner's time zone."),
   })
   .meta({ id: 'Member' });
 
