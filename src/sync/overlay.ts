@@ -1,23 +1,15 @@
+import { applyCategoryOrder, renameCategory } from '@daytile/domain/categories';
+
 import type { Budget, Category, DayCover, Expense, Settlement } from '@/api/types';
 
 import { getId, mergeRows } from './ledger-record';
 import { type CategoryFields, isExpenseMutation, type Mutation } from './mutations';
 
-/** A renamed default category is no longer translated. */
 export function applyCategoryChanges(
   category: Category,
   changes: Partial<CategoryFields>,
 ): Category {
-  const isRenamed = changes.name !== undefined && changes.name !== category.name;
-  return { ...category, ...changes, defaultKey: isRenamed ? null : category.defaultKey };
-}
-
-function reorderCategories(categories: Category[], categoryIds: string[]): Category[] {
-  const orderedIds = [...new Set([...categoryIds, ...sortCategories(categories).map(getId)])];
-  return categories.map((category) => ({
-    ...category,
-    sortOrder: orderedIds.indexOf(category.id),
-  }));
+  return { ...category, ...changes, ...renameCategory(category, changes.name) };
 }
 
 function sortCategories(categories: Category[]): Category[] {
@@ -37,7 +29,7 @@ function applyCategoryMutation(categories: Category[], mutation: Mutation): Cate
     case 'category.delete':
       return mergeRows(categories, [], getId, [mutation.row.id]);
     case 'category.reorder':
-      return reorderCategories(categories, mutation.categoryIds);
+      return applyCategoryOrder(categories, mutation.categoryIds);
     default:
       return categories;
   }
