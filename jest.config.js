@@ -12,6 +12,7 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   'tamagui',
   '@tamagui',
   '@gorhom',
+  '@iconify-icons',
   '@shopify/flash-list',
   'sonner-native',
   'lucide-react-native',

@@ -59,6 +59,15 @@ test.each([
   expect(consoleError).not.toHaveBeenCalled();
 });
 
+test('the sign-in screen renders with native components', async () => {
+  const device = (await createSyncFixture()).createDevice();
+  await device.stores.restoreSession();
+
+  renderApp(device, '/sign-in');
+
+  expect(await screen.findByRole('button', { name: 'Continue with Google' })).toBeOnTheScreen();
+});
+
 test('the calendar reads out the summary of a day with native components', async () => {
   const { device } = await createSyncFixture();
   await device.saveExpense({ media: PREPARED_PHOTO });
