@@ -1,6 +1,6 @@
 import type { Schedule } from '@daytile/domain/recurrence';
 
-import { getMonthlyRuleTotal, getRuleStatus, scheduleRules } from './recurring-rules';
+import { getMonthlyRuleTotal, getRuleStatus, listScheduledRules } from './recurring-rules';
 
 const RENT: Schedule = {
   interval: 'monthly',
@@ -21,13 +21,13 @@ describe('getRuleStatus', () => {
   });
 });
 
-test('scheduleRules orders rules by next due date', () => {
+test('listScheduledRules orders rules by next due date', () => {
   const rules = [
     { ...RENT, name: 'Rent' },
     { ...RENT, name: 'Transit pass', startDate: '2026-01-15' },
   ];
 
-  expect(scheduleRules(rules, '2026-04-10')).toMatchObject([
+  expect(listScheduledRules(rules, '2026-04-10')).toMatchObject([
     { rule: { name: 'Transit pass' }, nextDueDate: '2026-04-15' },
     { rule: { name: 'Rent' }, nextDueDate: '2026-04-30' },
   ]);

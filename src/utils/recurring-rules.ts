@@ -31,7 +31,7 @@ export function getRuleStatus(rule: Schedule, today: string): RuleStatus {
 }
 
 /** Ordered by next due date, then by name. */
-export function scheduleRules<T extends Schedule & { name: string }>(
+export function listScheduledRules<T extends Schedule & { name: string }>(
   rules: readonly T[],
   today: string,
 ): ScheduledRule<T>[] {

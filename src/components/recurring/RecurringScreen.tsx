@@ -18,7 +18,7 @@ import { useActiveLedger } from '@/hooks/useActiveLedger';
 import { useMonthExpenses } from '@/hooks/useMonthExpenses';
 import { useRules } from '@/hooks/useRules';
 import { useToday } from '@/hooks/useToday';
-import { scheduleRules } from '@/utils/recurring-rules';
+import { listScheduledRules } from '@/utils/recurring-rules';
 
 import { DeleteRuleSheet } from './DeleteRuleSheet';
 import { MonthlyTotalCard } from './MonthlyTotalCard';
@@ -33,7 +33,7 @@ export function RecurringScreen(): ReactElement {
   const download = useMonthExpenses(ledger.id, getMonthOfDate(today));
   const { hasAccess, requireAccess } = useAccess();
   const [ruleToDelete, setRuleToDelete] = useState<Recurring | null>(null);
-  const scheduledRules = useMemo(() => scheduleRules(rules, today), [rules, today]);
+  const scheduledRules = useMemo(() => listScheduledRules(rules, today), [rules, today]);
   const activeRules = scheduledRules
     .filter(({ status }) => status === 'active')
     .map(({ rule }) => rule);
