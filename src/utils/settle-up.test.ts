@@ -48,10 +48,10 @@ test('gives an indivisible minor unit to the first participant', () => {
 
 test('counts as participants only those who were members in the month', () => {
   const members = [
-    { userId: 'left-before', joinedAt: '2026-01-15T00:00:00Z', leftAt: '2026-02-15T00:00:00Z' },
-    { userId: 'left-during', joinedAt: '2026-01-15T00:00:00Z', leftAt: '2026-03-15T00:00:00Z' },
-    { userId: 'joined-during', joinedAt: '2026-03-15T00:00:00Z', leftAt: null },
-    { userId: 'joined-after', joinedAt: '2026-04-15T00:00:00Z', leftAt: null },
+    { userId: 'left-before', firstMonth: '2026-01', lastMonth: '2026-02' },
+    { userId: 'left-during', firstMonth: '2026-01', lastMonth: '2026-03' },
+    { userId: 'joined-during', firstMonth: '2026-03', lastMonth: null },
+    { userId: 'joined-after', firstMonth: '2026-04', lastMonth: null },
   ];
 
   expect(listParticipantIds(members, '2026-03')).toEqual(['joined-during', 'left-during']);

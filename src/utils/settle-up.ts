@@ -1,5 +1,4 @@
 import type { CurrencyCode } from '@daytile/domain/currencies';
-import { formatLocalDate, getMonthOfDate } from '@daytile/domain/dates';
 import { toMinorUnits } from '@daytile/domain/money';
 import type { Expense, Member, Settlement } from '@/api/types';
 import { addToTotal, compareDescending, sumMinorUnits } from './minor-units';
@@ -13,18 +12,14 @@ export interface Transfer {
   minorUnits: bigint;
 }
 
-function getLocalMonth(instant: string): string {
-  return getMonthOfDate(formatLocalDate(new Date(instant)));
-}
-
 /** Everyone who was a member on some day of `month`, sorted so that all devices agree on shares. */
 export function listParticipantIds(
-  members: readonly Pick<Member, 'userId' | 'joinedAt' | 'leftAt'>[],
+  members: readonly Pick<Member, 'userId' | 'firstMonth' | 'lastMonth'>[],
   month: string,
 ): string[] {
   const participants = members.filter(
-    ({ joinedAt, leftAt }) =>
-      getLocalMonth(joinedAt) <= month && (leftAt === null || getLocalMonth(leftAt) >= month),
+    ({ firstMonth, lastMonth }) =>
+      firstMonth <= month && (lastMonth === null || lastMonth >= month),
   );
   return [...new Set(participants.map(({ userId }) => userId))].sort();
 }
