@@ -1,5 +1,0 @@
-import { defineConfig } from 'vitest/config';
-
-export default defineConfig({
-  test: { include: ['test/phone-build/*.test.ts'], fileParallelism: false, hookTimeout: 900_000 },
-});
