@@ -9,7 +9,6 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   '@react-navigation',
   'standard-navigation',
   '@sentry/react-native',
-  'tamagui',
   '@tamagui',
   '@gorhom',
   '@iconify-icons',

@@ -1,7 +1,7 @@
+import { TamaguiProvider } from '@tamagui/core';
 import { render, type RenderResult } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { TamaguiProvider } from 'tamagui';
 import { tamaguiConfig } from '@/constants/tamagui-config';
 import { i18n } from '@/i18n/i18n';
 

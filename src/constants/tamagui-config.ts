@@ -1,4 +1,4 @@
-import { createFont, createTamagui, createTokens } from 'tamagui';
+import { createFont, createTamagui, createTokens } from '@tamagui/core';
 import { MIN_TARGET_SIZE, PAGE_MARGIN, RADII, THEMES } from './theme';
 import { FONT_FAMILIES, TEXT_VARIANTS } from './typography';
 
@@ -49,7 +49,7 @@ export const tamaguiConfig = createTamagui({
 
 type AppTamaguiConfig = typeof tamaguiConfig;
 
-declare module 'tamagui' {
+declare module '@tamagui/core' {
   // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
   interface TamaguiCustomConfig extends AppTamaguiConfig {}
 }

@@ -1,4 +1,4 @@
-import { useThemeName } from 'tamagui';
+import { useThemeName } from '@tamagui/core';
 import { THEMES, type ThemeColors } from '@/constants/theme';
 
 /** Resolved colours, for icons, SVG and other props that cannot take a `$token`. */

@@ -1,9 +1,9 @@
+import { TamaguiProvider } from '@tamagui/core';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
-import { TamaguiProvider } from 'tamagui';
 import { tamaguiConfig } from '@/constants/tamagui-config';
 import { THEMES } from '@/constants/theme';
 import { usePreferences } from '@/hooks/usePreferences';

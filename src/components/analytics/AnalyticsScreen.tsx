@@ -1,7 +1,8 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, XStack, YStack } from 'tamagui';
 
 import { LedgerSwitcher } from '@/components/ledgers/LedgerSwitcher';
 import { Pill } from '@/components/ui/Pill';

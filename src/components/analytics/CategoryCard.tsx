@@ -1,8 +1,8 @@
 import { DEFAULT_CATEGORIES } from '@daytile/domain/categories';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import type { Ledger } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';

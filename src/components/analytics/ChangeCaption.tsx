@@ -1,9 +1,9 @@
+import { XStack } from '@tamagui/stacks';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Equal from 'lucide-react-native/icons/equal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';

@@ -1,7 +1,7 @@
 import { fromMinorUnits } from '@daytile/domain/money';
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { ExpenseList } from '@/components/expenses/ExpenseList';
 import { Amount } from '@/components/ui/Amount';

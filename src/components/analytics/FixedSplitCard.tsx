@@ -1,7 +1,8 @@
 import type { CurrencyCode } from '@daytile/domain/currencies';
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, XStack } from 'tamagui';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';

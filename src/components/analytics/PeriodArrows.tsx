@@ -1,8 +1,8 @@
+import { XStack } from '@tamagui/stacks';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { shiftPeriod, type Period } from '@/utils/periods';

@@ -1,7 +1,7 @@
 import type { CurrencyCode } from '@daytile/domain/currencies';
 import { fromMinorUnits } from '@daytile/domain/money';
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { Amount } from '@/components/ui/Amount';
 import { AppText } from '@/components/ui/AppText';

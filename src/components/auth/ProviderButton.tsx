@@ -1,8 +1,8 @@
+import { useThemeName } from '@tamagui/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { SvgXml } from 'react-native-svg';
-import { useThemeName } from 'tamagui';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII } from '@/constants/theme';

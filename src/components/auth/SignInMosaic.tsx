@@ -1,8 +1,8 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 import { RADII, type ThemeColorName } from '@/constants/theme';
 import { useThemeColors } from '@/hooks/useThemeColors';
 

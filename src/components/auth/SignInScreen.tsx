@@ -1,11 +1,11 @@
 import { TRIAL_DAY_COUNT } from '@daytile/domain/access';
+import { YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { YStack } from 'tamagui';
 import { AppLogo } from '@/components/ui/AppLogo';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';

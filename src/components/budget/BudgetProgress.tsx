@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { AppText } from '@/components/ui/AppText';
 import { ProgressBar } from '@/components/ui/ProgressBar';

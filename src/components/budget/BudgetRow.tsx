@@ -1,9 +1,9 @@
 import type { CurrencyCode } from '@daytile/domain/currencies';
 import { toMinorUnits } from '@daytile/domain/money';
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { YStack } from 'tamagui';
 
 import { Touchable } from '@/components/ui/Touchable';
 import { useMinorUnitsFormatter } from '@/hooks/useMinorUnitsFormatter';

@@ -1,10 +1,10 @@
 import type { CurrencyCode } from '@daytile/domain/currencies';
 import { toMinorUnits } from '@daytile/domain/money';
+import { XStack, YStack } from '@tamagui/stacks';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import type { Budget } from '@/api/types';
 import { PendingRateBadge } from '@/components/analytics/PendingRateBadge';

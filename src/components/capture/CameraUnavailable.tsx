@@ -1,9 +1,9 @@
+import { YStack } from '@tamagui/stacks';
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { YStack } from 'tamagui';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';

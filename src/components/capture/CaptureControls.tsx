@@ -1,8 +1,8 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import type { MediaType } from '@daytile/domain/media-keys';
 

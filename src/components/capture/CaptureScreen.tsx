@@ -1,9 +1,10 @@
+import { Theme } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Theme, YStack } from 'tamagui';
 
 import { dateSchema } from '@daytile/domain/fields';
 import { MAX_GALLERY_VIDEO_SEC } from '@daytile/domain/limits';

@@ -1,7 +1,7 @@
+import { YStack } from '@tamagui/stacks';
 import { millisecondsInSecond } from 'date-fns/constants';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { MAX_RECORDED_VIDEO_SEC } from '@daytile/domain/limits';
 

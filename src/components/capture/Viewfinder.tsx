@@ -1,3 +1,4 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import X from 'lucide-react-native/icons/x';
 import Zap from 'lucide-react-native/icons/zap';
@@ -5,7 +6,6 @@ import ZapOff from 'lucide-react-native/icons/zap-off';
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { InlineMessage } from '@/components/ui/InlineMessage';

@@ -1,10 +1,10 @@
 import { CATEGORY_COLORS, CATEGORY_ICONS } from '@daytile/domain/categories';
 import { categoryNameSchema } from '@daytile/domain/fields';
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { YStack } from 'tamagui';
 import { CategoryIcon } from '@/components/ui/CategoryIcon';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ListRow } from '@/components/ui/ListRow';

@@ -1,10 +1,11 @@
 import { getMonthOfDate } from '@daytile/domain/dates';
 import { FlashList } from '@shopify/flash-list';
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, YStack } from 'tamagui';
 import { CardSegment } from '@/components/ui/CardSegment';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';

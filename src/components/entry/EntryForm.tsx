@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { XStack, YStack } from 'tamagui';
 
 import type { Expense } from '@/api/types';
 import { LedgerPicker } from '@/components/ledgers/LedgerPicker';

@@ -1,9 +1,9 @@
 import { CURRENCIES } from '@daytile/domain/currencies';
+import { XStack, YStack } from '@tamagui/stacks';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { XStack, YStack } from 'tamagui';
 
 import { Keypad } from '@/components/keypad/Keypad';
 import { DatePickerDialog } from '@/components/ui/DatePickerDialog';

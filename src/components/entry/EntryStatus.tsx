@@ -1,10 +1,10 @@
+import { YStack } from '@tamagui/stacks';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 import { useStore } from 'zustand';
 
 import { Icon } from '@/components/ui/Icon';

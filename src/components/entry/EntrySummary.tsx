@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { CurrencySheet } from '@/components/pickers/CurrencySheet';
 import { PayerSheet } from '@/components/pickers/PayerSheet';

@@ -1,3 +1,4 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
@@ -7,7 +8,6 @@ import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { MediaImage } from '@/components/expenses/MediaImage';
 import { AppText } from '@/components/ui/AppText';

@@ -1,8 +1,8 @@
 import type { CurrencyCode } from '@daytile/domain/currencies';
 import { rateSchema } from '@daytile/domain/fields';
+import { YStack } from '@tamagui/stacks';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Keypad } from '@/components/keypad/Keypad';
 import { KeypadCaption } from '@/components/keypad/KeypadCaption';

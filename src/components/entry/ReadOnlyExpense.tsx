@@ -1,9 +1,9 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import type { Expense, Ledger } from '@/api/types';
 import { MediaImage } from '@/components/expenses/MediaImage';

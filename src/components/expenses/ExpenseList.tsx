@@ -1,8 +1,8 @@
 import type { CurrencyCode } from '@daytile/domain/currencies';
 import { fromMinorUnits } from '@daytile/domain/money';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { XStack } from '@tamagui/stacks';
 import { memo, useCallback, useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
-import { XStack } from 'tamagui';
 import type { Expense } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
 import { CardSegment } from '@/components/ui/CardSegment';

@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmActionSheet } from '@/components/ui/ConfirmActionSheet';

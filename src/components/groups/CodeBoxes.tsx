@@ -1,6 +1,6 @@
 import { INVITE_CODE_LENGTH } from '@daytile/domain/invites';
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
 import { AppText } from '@/components/ui/AppText';
 
 export interface CodeBoxesProps {

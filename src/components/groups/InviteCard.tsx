@@ -1,4 +1,5 @@
 import { getInviteCodeExpiry } from '@daytile/domain/invites';
+import { XStack } from '@tamagui/stacks';
 import { millisecondsInDay } from 'date-fns/constants';
 import { createURL } from 'expo-linking';
 import Copy from 'lucide-react-native/icons/copy';
@@ -7,7 +8,6 @@ import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { XStack } from 'tamagui';
 import type { Ledger } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';

@@ -1,9 +1,9 @@
 import { addMonthsToMonth } from '@daytile/domain/dates';
+import { XStack } from '@tamagui/stacks';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { useDateFormatter } from '@/hooks/useDateFormatter';

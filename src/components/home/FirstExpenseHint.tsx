@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, YStack } from 'tamagui';
 import { AppText } from '@/components/ui/AppText';
 
 /** A speech bubble that points at the add button below it. */

@@ -1,9 +1,9 @@
+import { XStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 import { LedgerSwitcher } from '@/components/ledgers/LedgerSwitcher';
 import { IconButton } from '@/components/ui/IconButton';
 

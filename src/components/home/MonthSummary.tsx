@@ -1,10 +1,11 @@
 import type { CurrencyCode } from '@daytile/domain/currencies';
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { View, XStack, YStack } from 'tamagui';
 import { PendingRateBadge } from '@/components/analytics/PendingRateBadge';
 import { Amount } from '@/components/ui/Amount';
 import { AppText } from '@/components/ui/AppText';

@@ -1,4 +1,5 @@
 import type { DateRange } from '@daytile/domain/dates';
+import { YStack } from '@tamagui/stacks';
 import ArrowRightFromLine from 'lucide-react-native/icons/arrow-right-from-line';
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -7,7 +8,6 @@ import Images from 'lucide-react-native/icons/images';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 import { Button } from '@/components/ui/Button';
 import { DatePickerDialog } from '@/components/ui/DatePickerDialog';
 import { IconCircle } from '@/components/ui/IconCircle';

@@ -1,8 +1,8 @@
+import { YStack } from '@tamagui/stacks';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';

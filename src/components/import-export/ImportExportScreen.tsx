@@ -1,7 +1,7 @@
+import { XStack } from '@tamagui/stacks';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 import { LedgerPicker } from '@/components/ledgers/LedgerPicker';
 import { InlineMessage } from '@/components/ui/InlineMessage';
 import { Screen } from '@/components/ui/Screen';

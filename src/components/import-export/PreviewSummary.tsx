@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, XStack } from 'tamagui';
 import type { Ledger } from '@/api/types';
 import { Amount } from '@/components/ui/Amount';
 import { AppText } from '@/components/ui/AppText';

@@ -1,6 +1,6 @@
+import { View } from '@tamagui/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 import type { Ledger } from '@/api/types';
 import { AvatarStack } from '@/components/ui/AvatarStack';
 import { OptionSheet, type SheetOption } from '@/components/ui/OptionSheet';

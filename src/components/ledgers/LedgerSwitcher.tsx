@@ -1,10 +1,10 @@
+import { View } from '@tamagui/core';
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 import { Divider } from '@/components/ui/Divider';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { ListRow } from '@/components/ui/ListRow';

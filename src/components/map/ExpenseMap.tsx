@@ -1,9 +1,10 @@
 import type { CurrencyCode } from '@daytile/domain/currencies';
+import { useThemeName } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import Scan from 'lucide-react-native/icons/scan';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { useThemeName, YStack } from 'tamagui';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { ADD_BUTTON_OVERLAP, PAGE_MARGIN } from '@/constants/theme';

@@ -1,4 +1,4 @@
-import { styled, View } from 'tamagui';
+import { styled, View } from '@tamagui/core';
 
 import { SHADOWS } from '@/constants/theme';
 

@@ -1,8 +1,8 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { XStack, YStack } from 'tamagui';
 
 import { ExpenseLoadState } from '@/components/analytics/ExpenseLoadState';
 import { ExpenseList } from '@/components/expenses/ExpenseList';

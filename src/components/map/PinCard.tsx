@@ -1,11 +1,11 @@
 import type { CurrencyCode } from '@daytile/domain/currencies';
+import { XStack } from '@tamagui/stacks';
 import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
-import { XStack } from 'tamagui';
 
 import type { Expense } from '@/api/types';
 import { ExpenseRow } from '@/components/expenses/ExpenseRow';

@@ -1,6 +1,6 @@
+import { useThemeName } from '@tamagui/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useThemeName } from 'tamagui';
 
 import type { Expense } from '@/api/types';
 import { useDateFormatter } from '@/hooks/useDateFormatter';

@@ -1,8 +1,8 @@
+import { Theme } from '@tamagui/core';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { Theme } from 'tamagui';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';

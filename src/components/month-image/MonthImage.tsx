@@ -1,7 +1,7 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 import type { Ledger } from '@/api/types';
 import { DayTile } from '@/components/calendar/DayTile';
 import { MonthGrid } from '@/components/calendar/MonthGrid';

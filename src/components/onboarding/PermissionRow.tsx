@@ -1,8 +1,8 @@
+import { YStack } from '@tamagui/stacks';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 import { Badge } from '@/components/ui/Badge';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { ListRow } from '@/components/ui/ListRow';

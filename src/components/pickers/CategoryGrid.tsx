@@ -1,8 +1,8 @@
+import { XStack } from '@tamagui/stacks';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { XStack } from 'tamagui';
 
 import type { Category } from '@/api/types';
 

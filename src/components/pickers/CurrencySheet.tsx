@@ -1,7 +1,7 @@
 import { CURRENCIES, CURRENCY_CODES, type CurrencyCode } from '@daytile/domain/currencies';
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { AppText } from '@/components/ui/AppText';
 import { OptionSheet } from '@/components/ui/OptionSheet';

@@ -1,8 +1,8 @@
 import { getAccessEndMs, getTrialDaysLeft, TRIAL_DAY_COUNT } from '@daytile/domain/access';
+import { XStack, YStack } from '@tamagui/stacks';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 import { AppText } from '@/components/ui/AppText';
 import { RADII } from '@/constants/theme';
 import { useAccess } from '@/hooks/useAccess';

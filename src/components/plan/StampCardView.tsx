@@ -1,10 +1,10 @@
 import { getDiscountPercent } from '@daytile/domain/stamps';
+import { XStack, YStack } from '@tamagui/stacks';
 import { createURL } from 'expo-linking';
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';

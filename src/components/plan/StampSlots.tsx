@@ -1,9 +1,9 @@
 import { getDiscountPercent, MAX_STAMP_COUNT } from '@daytile/domain/stamps';
+import { YStack } from '@tamagui/stacks';
 import Stamp from 'lucide-react-native/icons/stamp';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { YStack } from 'tamagui';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 

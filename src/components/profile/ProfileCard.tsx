@@ -1,7 +1,7 @@
 import { getTrialDaysLeft } from '@daytile/domain/access';
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';

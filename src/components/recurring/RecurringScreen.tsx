@@ -1,10 +1,10 @@
 import { getMonthOfDate } from '@daytile/domain/dates';
+import { YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import type { Recurring } from '@/api/types';
 import { ExpenseLoadState } from '@/components/analytics/ExpenseLoadState';

@@ -1,8 +1,8 @@
 import type { CurrencyCode } from '@daytile/domain/currencies';
+import { YStack } from '@tamagui/stacks';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { AmountSheet } from '@/components/keypad/AmountSheet';
 import { CurrencySheet } from '@/components/pickers/CurrencySheet';

@@ -1,7 +1,7 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { CategoryGrid } from '@/components/pickers/CategoryGrid';
 import { PAGE_MARGIN } from '@/constants/theme';

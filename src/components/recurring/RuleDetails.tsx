@@ -1,7 +1,7 @@
+import { YStack } from '@tamagui/stacks';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import type { Ledger, Recurring } from '@/api/types';
 import { Amount } from '@/components/ui/Amount';

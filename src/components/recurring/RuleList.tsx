@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
+import { View } from '@tamagui/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 
 import type { Ledger, Recurring } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';

@@ -1,8 +1,8 @@
 import { RECURRENCE_INTERVALS } from '@daytile/domain/recurrence';
+import { YStack } from '@tamagui/stacks';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { DatePickerDialog } from '@/components/ui/DatePickerDialog';
 import { ListRow } from '@/components/ui/ListRow';

@@ -1,6 +1,6 @@
+import { XStack } from '@tamagui/stacks';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { CategoryOption } from '@/components/pickers/CategoryOption';
 import { Button } from '@/components/ui/Button';

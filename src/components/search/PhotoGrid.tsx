@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
+import { XStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { XStack } from 'tamagui';
 
 import type { Expense } from '@/api/types';
 import { ExpenseThumbnail } from '@/components/expenses/ExpenseThumbnail';

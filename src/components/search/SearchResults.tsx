@@ -1,8 +1,8 @@
 import type { CurrencyCode } from '@daytile/domain/currencies';
+import { YStack } from '@tamagui/stacks';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { YStack } from 'tamagui';
 
 import { ExpenseList } from '@/components/expenses/ExpenseList';
 import { EmptyState } from '@/components/ui/EmptyState';

@@ -1,10 +1,10 @@
 import type { CurrencyCode } from '@daytile/domain/currencies';
 import { fromMinorUnits } from '@daytile/domain/money';
+import { XStack, YStack } from '@tamagui/stacks';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import List from 'lucide-react-native/icons/list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { Amount } from '@/components/ui/Amount';
 import { AppText } from '@/components/ui/AppText';

@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'tamagui';
 import { RADII } from '@/constants/theme';
 import { Divider } from './Divider';
 

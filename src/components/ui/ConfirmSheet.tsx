@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { InlineMessage } from './InlineMessage';

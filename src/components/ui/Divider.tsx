@@ -1,3 +1,3 @@
-import { styled, View } from 'tamagui';
+import { styled, View } from '@tamagui/core';
 
 export const Divider = styled(View, { height: 1, backgroundColor: '$border' });

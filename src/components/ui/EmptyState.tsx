@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { YStack } from 'tamagui';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Illustration, type IllustrationSubject } from './Illustration';

@@ -1,10 +1,10 @@
+import { XStack } from '@tamagui/stacks';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { XStack } from 'tamagui';
 import { MIN_TARGET_SIZE, TONE_COLORS, type Tone } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';

@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { XStack, YStack } from 'tamagui';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Divider } from './Divider';

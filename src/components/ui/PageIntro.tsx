@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
 import { AppText } from './AppText';
 
 export interface PageIntroProps {

@@ -1,8 +1,8 @@
+import { XStack } from '@tamagui/stacks';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 import { navigateBack } from '@/utils/navigation';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';

@@ -5,13 +5,13 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { XStack, YStack } from '@tamagui/stacks';
 import X from 'lucide-react-native/icons/x';
 import { use, useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { XStack, YStack } from 'tamagui';
 import { PAGE_MARGIN, RADII } from '@/constants/theme';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useThemeColors } from '@/hooks/useThemeColors';

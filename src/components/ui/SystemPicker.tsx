@@ -1,6 +1,6 @@
+import { useThemeName } from '@tamagui/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useThemeName } from 'tamagui';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useServices } from '@/hooks/useServices';
 import type { DatePickerProps } from '@/services/date-picker';

@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
-import { XStack } from 'tamagui';
 import { AppText } from './AppText';
 
 export interface TabHeaderProps {

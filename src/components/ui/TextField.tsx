@@ -1,4 +1,6 @@
 import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
+import { useThemeName } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import type { LucideIcon } from 'lucide-react-native';
 import {
   use,
@@ -11,7 +13,6 @@ import {
   type Ref,
 } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { useThemeName, YStack } from 'tamagui';
 import { RADII } from '@/constants/theme';
 import { FONT_FAMILIES, MAX_FONT_SCALE, TEXT_VARIANTS } from '@/constants/typography';
 import { useThemeColors } from '@/hooks/useThemeColors';
