@@ -24,6 +24,7 @@ export default defineConfig<object, ProjectOptions>({
   globalSetup: './test/support/global-setup.ts',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
+  workers: '75%',
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
