@@ -36,7 +36,7 @@ test('map of a household', async ({ page, signIn, t }) => {
   await takeScreenshot(page, 'map-all-time');
 });
 
-test('map without locations, then with several at one spot', async ({
+test('map without locations, then with several at one location', async ({
   page,
   createUser,
   signIn,
@@ -52,7 +52,7 @@ test('map without locations, then with several at one spot', async ({
     await createExpense(user, { ...CITY_HALL, note });
   }
   await page.getByRole('button', { name: t('map:cluster', { count: 4 }) }).click();
-  await takeScreenshot(page, 'map-one-spot');
+  await takeScreenshot(page, 'map-one-location');
 });
 
 test('list on a device without a map', async ({ page, signIn, t }) => {

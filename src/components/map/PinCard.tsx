@@ -57,7 +57,7 @@ export function PinCard({ expenses, currency, onClose }: PinCardProps): ReactEle
           <>
             <XStack alignItems="center" gap="$1" paddingLeft="$3.5" paddingRight="$1">
               <AppText role="heading" variant="label" numberOfLines={1} flex={1}>
-                {t('spot', { count: expenses.length })}
+                {t('sameLocation', { count: expenses.length })}
               </AppText>
               <AppText variant="label" color="textMuted" isTabular>
                 {formatMinorUnits(summarizeSpending(expenses, currency).total)}

@@ -20,7 +20,7 @@ export const analytics = {
     dailyAverage: '{{amount}} a day on average',
     monthlyAverage: '{{amount}} a month on average',
   },
-  seeAll: 'See all {{count}}',
+  seeAll: 'See all {{count, number}}',
   split: { fixed: 'Fixed {{percent}}%', variable: 'Variable {{percent}}%' },
   categories: {
     chartLabel: 'Category chart. Largest: {{name}}, {{percent}}%',

@@ -27,8 +27,8 @@ export const common = {
   today: 'Today',
   yesterday: 'Yesterday',
   formerMember: 'Former member',
-  expenseCount_one: '{{count}} expense',
-  expenseCount_other: '{{count}} expenses',
+  expenseCount_one: '{{count, number}} expense',
+  expenseCount_other: '{{count, number}} expenses',
   pendingRateCount_one: '{{count}} rate pending',
   pendingRateCount_other: '{{count}} rates pending',
   tabs: {

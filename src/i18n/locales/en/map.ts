@@ -6,8 +6,8 @@ export const map = {
     allTime: 'All time',
   },
   pin: '{{category}}, {{amount}}, {{date}}',
-  cluster: '{{count}} expenses in this area',
-  spot: '{{count}} expenses here',
+  cluster: '{{count, number}} expenses in this area',
+  sameLocation: '{{count, number}} expenses here',
   fitAll: 'Show all pins',
   unavailable: 'The map isn’t available on this phone, so these expenses are listed instead.',
   empty: {

@@ -19,7 +19,7 @@ export const analytics: Translation<typeof english> = {
     dailyAverage: '하루 평균 {{amount}}',
     monthlyAverage: '월평균 {{amount}}',
   },
-  seeAll: '{{count}}건 모두 보기',
+  seeAll: '{{count, number}}건 모두 보기',
   split: { fixed: '고정 {{percent}}%', variable: '변동 {{percent}}%' },
   categories: {
     chartLabel: '카테고리 그래프. 가장 큰 지출: {{name}}, {{percent}}%',

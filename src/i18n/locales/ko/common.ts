@@ -30,8 +30,8 @@ export const common: Translation<typeof english> = {
   today: '오늘',
   yesterday: '어제',
   formerMember: '이전 멤버',
-  expenseCount_one: '지출 {{count}}건',
-  expenseCount_other: '지출 {{count}}건',
+  expenseCount_one: '지출 {{count, number}}건',
+  expenseCount_other: '지출 {{count, number}}건',
   pendingRateCount_one: '환율 대기 {{count}}건',
   pendingRateCount_other: '환율 대기 {{count}}건',
   tabs: {

@@ -9,8 +9,8 @@ export const map: Translation<typeof english> = {
     allTime: '전체 기간',
   },
   pin: '{{category}}, {{amount}}, {{date}}',
-  cluster: '이 근처 지출 {{count}}건',
-  spot: '이곳의 지출 {{count}}건',
+  cluster: '이 근처 지출 {{count, number}}건',
+  sameLocation: '이곳의 지출 {{count, number}}건',
   fitAll: '모든 핀 보기',
   unavailable: '이 휴대폰에서는 지도를 쓸 수 없어 목록으로 보여 드려요.',
   empty: {
