@@ -105,7 +105,7 @@ export const ICON_COLORS = {
   gray: '#6B7280',
 };
 
-/** Each has a contrast of at least 4.5:1 with white. */
+/** One per member of a full group; each has a contrast of at least 4.5:1 with white. */
 export const AVATAR_COLORS = [
   '#DB2777',
   '#0E7490',
@@ -115,6 +115,8 @@ export const AVATAR_COLORS = [
   '#4F46E5',
   '#C2410C',
   '#A21CAF',
+  '#4D7C0F',
+  '#1E3A8A',
 ] as const;
 
 export const RADII = { cell: 11, thumbnail: 12, button: 16, card: 20, sheet: 28, full: 999 };

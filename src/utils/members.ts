@@ -8,3 +8,11 @@ export function listLatestMemberships({ members }: Pick<Ledger, 'members'>): Mem
 export function listActiveMembers({ members }: Pick<Ledger, 'members'>): Member[] {
   return members.filter(({ leftAt }) => leftAt === null);
 }
+
+/** Active members come first, so their indexes stay below the member limit. -1 for a non-member. */
+export function getMemberIndex(ledger: Pick<Ledger, 'members'>, userId: string): number {
+  const departedMembers = listLatestMemberships(ledger).filter(({ leftAt }) => leftAt !== null);
+  return [...listActiveMembers(ledger), ...departedMembers].findIndex(
+    (member) => member.userId === userId,
+  );
+}

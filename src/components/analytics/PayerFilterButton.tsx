@@ -52,7 +52,9 @@ export function PayerFilterButton({
           ...listLatestMemberships(ledger).map(({ userId, displayName }) => ({
             value: userId,
             label: getMemberName(ledger, userId),
-            leading: <Avatar userId={userId} name={displayName} size={AVATAR_SIZE} />,
+            leading: (
+              <Avatar ledger={ledger} userId={userId} name={displayName} size={AVATAR_SIZE} />
+            ),
           })),
         ]}
       />

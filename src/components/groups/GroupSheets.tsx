@@ -94,7 +94,7 @@ export function GroupSheets({ group, sheet, onChange }: GroupSheetsProps): React
             .map(({ userId, displayName }) => ({
               value: userId,
               label: getMemberName(group, userId),
-              leading: <Avatar userId={userId} name={displayName} />,
+              leading: <Avatar ledger={group} userId={userId} name={displayName} />,
             }))}
           onSelect={(userId) => onChange({ type: 'transfer', userId })}
         />

@@ -49,7 +49,7 @@ export function GroupsScreen(): ReactElement {
                 key={group.id}
                 title={group.name}
                 subtitle={`${t('common:ledger.memberCount', { count: members.length })} · ${group.currency}`}
-                leading={<AvatarStack members={members} size={36} />}
+                leading={<AvatarStack ledger={group} size={36} />}
                 onPress={() => router.push(`/groups/${group.id}`)}
               />
             );

@@ -61,7 +61,7 @@ export function MemberList({ group, month, settleUp, onSelect }: MemberListProps
             label={[title, describeMember(member), status === 'ready' && paidText]
               .filter(Boolean)
               .join(', ')}
-            leading={<Avatar userId={userId} name={member.displayName} />}
+            leading={<Avatar ledger={group} userId={userId} name={member.displayName} />}
             trailing={
               status === 'ready' ? (
                 <AppText variant="bodyStrong" isTabular>

@@ -46,7 +46,7 @@ export function LedgerPicker({
       description: `${audience} · ${ledger.currency}`,
       leading: (
         <View width={LEDGER_AVATARS_WIDTH} alignItems="center">
-          <AvatarStack members={members.slice(0, 2)} size={members.length === 1 ? 36 : 28} />
+          <AvatarStack ledger={ledger} maxCount={2} size={members.length === 1 ? 36 : 28} />
         </View>
       ),
     };
@@ -60,7 +60,7 @@ export function LedgerPicker({
       <Pill
         text={name}
         label={t('ledger.switch', { name })}
-        leading={<AvatarStack members={listActiveMembers(selectedLedger)} />}
+        leading={<AvatarStack ledger={selectedLedger} />}
         hasChevron={!disabled}
         disabled={disabled}
         onPress={() => setIsOpen(true)}

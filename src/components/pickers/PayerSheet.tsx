@@ -29,7 +29,7 @@ export function PayerSheet({ ledger, ...sheetProps }: PayerSheetProps): ReactEle
         value: userId,
         label: getMemberName(ledger, userId),
         description: userId === profile.id ? t('payer.you') : undefined,
-        leading: <Avatar userId={userId} name={displayName} />,
+        leading: <Avatar ledger={ledger} userId={userId} name={displayName} />,
       }))}
     />
   );

@@ -51,7 +51,7 @@ export const SearchFilterBar = memo(function SearchFilterBar({
           options={listLatestMemberships(ledger).map(({ userId, displayName }) => ({
             value: userId,
             label: getMemberName(ledger, userId),
-            leading: <Avatar userId={userId} name={displayName} size={32} />,
+            leading: <Avatar ledger={ledger} userId={userId} name={displayName} size={32} />,
           }))}
           value={filters.authorId}
           onChange={(authorId) => onChange({ ...filters, authorId })}

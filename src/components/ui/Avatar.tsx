@@ -1,23 +1,22 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { Ledger } from '@/api/types';
 import { AVATAR_COLORS, ICON_COLORS, RADII } from '@/constants/theme';
+import { getMemberIndex } from '@/utils/members';
 import { AppText } from './AppText';
 
 export interface AvatarProps {
-  /** Selects the colour, so a person looks the same everywhere. */
+  /** The user's index among its members selects the colour. */
+  ledger: Pick<Ledger, 'members'>;
   userId: string;
   /** Null for a deleted account. */
   name: string | null;
   size?: number;
 }
 
-function getAvatarColor(userId: string): string | undefined {
-  const checksum = [...userId].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return AVATAR_COLORS[checksum % AVATAR_COLORS.length];
-}
-
-export function Avatar({ userId, name, size = 40 }: AvatarProps): ReactElement {
+export function Avatar({ ledger, userId, name, size = 40 }: AvatarProps): ReactElement {
   const [initial = '?'] = name ?? '';
+  const color = name === null ? undefined : AVATAR_COLORS[getMemberIndex(ledger, userId)];
   const fontSize = Math.round(size * 0.42);
 
   return (
@@ -29,7 +28,7 @@ export function Avatar({ userId, name, size = 40 }: AvatarProps): ReactElement {
         borderRadius: RADII.full,
         alignItems: 'center',
         justifyContent: 'center',
-        backgroundColor: name === null ? ICON_COLORS.gray : getAvatarColor(userId),
+        backgroundColor: color ?? ICON_COLORS.gray,
       }}
     >
       <AppText
