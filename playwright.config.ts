@@ -12,12 +12,15 @@ const SMALL_PHONE = {
   safeAreaInsets: { top: 20, bottom: 0 },
 };
 
-/** Every pair of theme, language and size occurs once. */
 const SCREENSHOT_VARIANTS = {
   'light-en': { ...REGULAR_PHONE, colorScheme: 'light', locale: 'en-US' },
+  'light-ko': { ...REGULAR_PHONE, colorScheme: 'light', locale: 'ko-KR' },
+  'dark-en': { ...REGULAR_PHONE, colorScheme: 'dark', locale: 'en-US' },
   'dark-ko': { ...REGULAR_PHONE, colorScheme: 'dark', locale: 'ko-KR' },
+  'small-light-en': { ...SMALL_PHONE, colorScheme: 'light', locale: 'en-US' },
   'small-light-ko': { ...SMALL_PHONE, colorScheme: 'light', locale: 'ko-KR' },
   'small-dark-en': { ...SMALL_PHONE, colorScheme: 'dark', locale: 'en-US' },
+  'small-dark-ko': { ...SMALL_PHONE, colorScheme: 'dark', locale: 'ko-KR' },
 } as const;
 
 export default defineConfig<object, ProjectOptions>({
