@@ -110,6 +110,17 @@ describe('ZIP', () => {
     expect(files[path]).toEqual(await downloadBytes(owner, `/media/${media.key}`));
   });
 
+  test('states its size, from which the app shows progress', async () => {
+    const { user, ledger } = await createPersonalFixture(server);
+    await createExpense(user, ledger, { media: await uploadPhoto(user) });
+
+    const response = await user
+      .get(`/exports?ledgerId=${ledger.id}&format=zip`)
+      .responseType('blob');
+
+    expect(response.body).toHaveLength(Number(response.get('Content-Length')));
+  });
+
   test('leaves out media that is not uploaded yet or lost from the disk', async () => {
     const { user, ledger } = await createPersonalFixture(server);
     const lostMedia = await uploadPhoto(user);

@@ -7,8 +7,13 @@ import yazl from 'yazl';
 /** Maps a path inside the archive to a path on disk. */
 export type ArchiveFiles = Map<string, string>;
 
+interface Archive {
+  stream: Readable;
+  byteCount: number;
+}
+
 /** Opens one file at a time, and only as fast as the result is read. */
-export async function createArchiveStream(files: ArchiveFiles, logger: Logger): Promise<Readable> {
+export async function createArchive(files: ArchiveFiles, logger: Logger): Promise<Archive> {
   const archive = new yazl.ZipFile();
   const output = new PassThrough();
   const destroyOutput = (error: Error): void => void output.destroy(error);
@@ -29,6 +34,9 @@ export async function createArchiveStream(files: ArchiveFiles, logger: Logger): 
       provideStream(null, currentFile);
     });
   }
-  archive.end();
-  return output;
+  // Uncompressed entries of known size give the total before any file is read.
+  const byteCount = await new Promise<number>((resolve) => {
+    archive.end(undefined, resolve as () => void);
+  });
+  return { stream: output, byteCount };
 }

@@ -7,7 +7,7 @@ import { getMediaKeys } from '@daytile/domain/media-keys';
 import type { Response } from 'express';
 import type { Dependencies } from '../../dependencies';
 import { getMediaPath, removePath } from '../media/storage';
-import { type ArchiveFiles, createArchiveStream } from './archive';
+import { type ArchiveFiles, createArchive } from './archive';
 import { formatCsvHeader, formatCsvRows, getArchivePath } from './csv';
 import { iterateExportPages } from './rows';
 import type { ExportQuery } from './schemas';
@@ -49,12 +49,10 @@ export async function sendExport(
   try {
     const csvPath = join(directory, CSV_FILE_NAME);
     const files = await writeCsvFile(dependencies, query, csvPath);
-    const content =
-      query.format === 'zip'
-        ? await createArchiveStream(files, dependencies.logger)
-        : createReadStream(csvPath);
+    const archive = query.format === 'zip' ? await createArchive(files, dependencies.logger) : null;
+    if (archive) response.set('Content-Length', String(archive.byteCount));
     response.attachment(`daytile.${query.format}`).set('Cache-Control', 'no-store');
-    await pipeline(content, response);
+    await pipeline(archive?.stream ?? createReadStream(csvPath), response);
   } catch (error) {
     if (!isClientDisconnect(error)) throw error;
   } finally {
