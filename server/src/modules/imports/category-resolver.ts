@@ -3,6 +3,7 @@ import { CATEGORY_COLORS, DEFAULT_CATEGORIES, getCategoryName } from '@daytile/d
 import { MAX_CATEGORY_COUNT, MAX_CATEGORY_NAME_LENGTH } from '@daytile/domain/limits';
 import { foldText } from '@daytile/domain/text';
 import type { Category } from '../categories/schemas';
+import { memoize } from './memoize';
 import type { ExpenseRecord } from './parsing/records';
 import { truncateText } from './text';
 
@@ -27,9 +28,10 @@ export function createCategoryResolver(existingCategories: readonly Category[]):
     ]),
   );
 
+  const foldName = memoize(foldText);
   const findCategory = (name: string): Category | undefined =>
-    categoriesByName.get(foldText(name)) ??
-    categoriesByName.get(foldText(name.replace(LEADING_EMOJI, '')));
+    categoriesByName.get(foldName(name)) ??
+    categoriesByName.get(foldName(name.replace(LEADING_EMOJI, '')));
 
   const addCategory = (name: string): Category | undefined => {
     const index = existingCategories.length + newCategories.length;

@@ -58,13 +58,13 @@ function createFields(
     date: record.date,
     amount: record.amount,
     currency: record.currency,
-    ...createConversion(record.amount, fxRate, ledgerCurrency),
     categoryId: category.id,
     note: truncateText(record.note, MAX_NOTE_LENGTH) || null,
     isFixed: record.isFixed ?? category.defaultFixed,
     placeLabel: truncateText(record.placeLabel, MAX_PLACE_LABEL_LENGTH) || null,
     lat: record.coordinates?.lat ?? null,
     lng: record.coordinates?.lng ?? null,
+    ...createConversion(record.amount, fxRate, ledgerCurrency),
   };
 }
 

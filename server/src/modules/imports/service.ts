@@ -12,16 +12,19 @@ import { type ExpenseRow, insertExpenses } from '../expenses/rows';
 import { createIdConflictError } from '../ledgers/errors';
 import { lockMemberLedger, type MemberLedger } from '../ledgers/lock';
 import { getMemberLedgerRow } from '../ledgers/queries';
-import { mapInChunks } from './chunks';
 import { findImport } from './history';
 import { loadLedgerState } from './ledger-state';
+import { memoize } from './memoize';
 import { parseFile } from './parsing/parse-file';
-import { type ImportPlan, planImport } from './plan';
+import { type ImportPlan, planImport, type PlannedExpense } from './plan';
 import { createPreview } from './preview';
 import type { Import, ImportFields, ImportPreview, PreviewFields } from './schemas';
 import { cleanText, truncateText } from './text';
 
 const MAX_FILE_NAME_LENGTH = 100;
+
+/** Rows are built one batch at a time, which bounds their memory. */
+const INSERT_BATCH_ROW_COUNT = 1000;
 
 export async function previewImport(
   { db }: Dependencies,
@@ -47,7 +50,7 @@ async function loadPayerLookup(
     const name = foldText(displayName);
     idsByName.set(name, idsByName.has(name) ? undefined : id);
   }
-  return (name) => idsByName.get(foldText(name));
+  return memoize((name) => idsByName.get(foldText(name)));
 }
 
 async function writePlan(
@@ -58,8 +61,7 @@ async function writePlan(
 ): Promise<void> {
   const now = new Date(record.createdAt);
   const findPayerId = await loadPayerLookup(tx, ledger);
-  const rows = await mapInChunks(expenses, ({ fields, payerName }, index): ExpenseRow => ({
-    ...fields,
+  const createRow = ({ fields, payerName }: PlannedExpense, index: number): ExpenseRow => ({
     id: randomUUID(),
     ledgerId: ledger.id,
     authorId: record.authorId,
@@ -71,9 +73,16 @@ async function writePlan(
     createdAt: new Date(now.getTime() - expenses.length + index),
     updatedAt: now,
     version: ledger.version,
-  }));
+    ...fields,
+  });
   await insertCategories(tx, ledger, newCategories);
-  await insertExpenses(tx, rows);
+  for (let start = 0; start < expenses.length; start += INSERT_BATCH_ROW_COUNT) {
+    const batch = expenses.slice(start, start + INSERT_BATCH_ROW_COUNT);
+    await insertExpenses(
+      tx,
+      batch.map((expense, index) => createRow(expense, start + index)),
+    );
+  }
   await tx.insert(imports).values({
     ...record,
     rowHashes: expenses.map(({ rowHash }) => rowHash),

@@ -70,5 +70,6 @@ export function listPlausibleDateOrders(column: readonly DateReadings[]): DateOr
 }
 
 export function isAmbiguousDate(readings: DateReadings, orders: readonly DateOrder[]): boolean {
-  return new Set(orders.map((order) => readings[order])).size > 1;
+  const [firstOrder = 'ymd'] = orders;
+  return orders.some((order) => readings[order] !== readings[firstOrder]);
 }

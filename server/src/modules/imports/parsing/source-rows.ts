@@ -1,6 +1,7 @@
 import { CURRENCIES, type CurrencyCode } from '@daytile/domain/currencies';
 import { unescapeFormula } from '../../exports/formula-escape';
 import { mapInChunks } from '../chunks';
+import { memoize } from '../memoize';
 import { cleanText } from '../text';
 import { type AmountReadings, dropFractionalReading, parseAmountReadings } from './amounts';
 import { type ColumnField, normalizeLabel } from './columns';
@@ -25,6 +26,11 @@ const TOTAL_LABEL = /^((grand|sub)?total|sum$|합계|총계|총합|소계)/;
 
 function getCell({ cells }: TableRow, index: number | undefined): Cell {
   return index === undefined ? '' : (cells[index] ?? '');
+}
+
+function getCellText(row: TableRow, index: number | undefined): string {
+  const cell = getCell(row, index);
+  return cell === '' ? '' : cleanText(unescapeFormula(String(cell)));
 }
 
 /** An unquoted `4,500` shifts the cells after it, and would read as 4. */
@@ -67,11 +73,12 @@ export function readSourceRows(layout: Layout, ledgerCurrency: CurrencyCode): Pr
   const { format, headerCells, mapping, dataRows } = layout;
   const amountHeader = headerCells[mapping.amount ?? -1] ?? '';
   const headerCurrency = parseHeaderCurrency(amountHeader, ledgerCurrency);
+  const readDate = memoize(parseDateReadings);
+  const readAmount = memoize(parseAmountReadings);
   return mapInChunks(dataRows, (row) => {
-    const getText = (field: ColumnField): string =>
-      cleanText(unescapeFormula(String(getCell(row, mapping[field]))));
-    const date = parseDateReadings(getCell(row, mapping.date));
-    const amount = parseAmountReadings(getCell(row, mapping.amount));
+    const getText = (field: ColumnField): string => getCellText(row, mapping[field]);
+    const date = readDate(getCell(row, mapping.date));
+    const amount = readAmount(getCell(row, mapping.amount));
     const currency = readCurrency(
       getText('currency'),
       amount?.currencyText ?? '',
@@ -86,7 +93,7 @@ export function readSourceRows(layout: Layout, ledgerCurrency: CurrencyCode): Pr
       skipReason: findStructuralSkipReason(row, date, layout) ?? format.findSkipReason(getText),
       date,
       amount: isWholeCurrency ? dropFractionalReading(amount) : amount,
-      convertedAmount: parseAmountReadings(getCell(row, mapping.convertedAmount)),
+      convertedAmount: readAmount(getCell(row, mapping.convertedAmount)),
       currency,
     };
   });
