@@ -56,6 +56,7 @@ export function createPreview(
 ): ImportPreview {
   return {
     format: file.layout.format.name,
+    encoding: file.encoding,
     sheetNames: file.sheetNames,
     columns: listColumns(file.layout),
     options: { ...options, ...getOptionsInEffect(file) },

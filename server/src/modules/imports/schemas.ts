@@ -4,6 +4,7 @@ import { categorySchema } from '../categories/schemas';
 import { idSchema, ledgerQuerySchema } from '../ledgers/fields';
 import { DECIMAL_SEPARATORS } from './parsing/amounts';
 import { DATE_ORDERS } from './parsing/dates';
+import { SELECTABLE_ENCODINGS } from './parsing/encoding';
 import { EXPENSE_SIGNS, FORMAT_NAMES } from './parsing/formats';
 import { SKIP_REASONS } from './parsing/skip-reasons';
 
@@ -19,8 +20,11 @@ const columnSelectionSchema = z
   })
   .meta({ id: 'ImportColumnSelection' });
 
+const encodingSchema = z.enum(SELECTABLE_ENCODINGS);
+
 const optionsSchema = z
   .object({
+    encoding: encodingSchema,
     sheetIndex: z.int().min(0),
     columns: columnSelectionSchema,
     dateOrder: z.enum(DATE_ORDERS),
@@ -98,6 +102,13 @@ export const NOTICE_CODES = [
 export const previewSchema = z
   .object({
     format: z.enum(FORMAT_NAMES),
+    encoding: z
+      .object({
+        value: encodingSchema,
+        choices: z.array(z.object({ value: encodingSchema, reading: z.string() })),
+      })
+      .nullable()
+      .describe('The encoding that was read, and one cell in each. Null when only one fits.'),
     sheetNames: z.array(z.string()),
     columns: z.array(z.object({ name: z.string(), sample: z.string() })),
     options: optionsSchema.describe('The options in effect.'),

@@ -1,10 +1,8 @@
 import { pipeline } from 'node:stream/promises';
 import { setImmediate } from 'node:timers/promises';
-import { MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from '@daytile/domain/limits';
+import { MAX_IMPORT_ROW_COUNT } from '@daytile/domain/limits';
 import { CsvError, type Info, type Options, parse } from 'csv-parse';
 import { parse as parseSync } from 'csv-parse/sync';
-import iconv from 'iconv-lite';
-import { chardet } from 'jschardet';
 import { ApiError } from '../../../http/api-error';
 import {
   createRowLimitError,
@@ -14,8 +12,6 @@ import {
   type TableRow,
 } from './table';
 
-/** What apps and Korean or Western Excel write; more candidates would misread short files. */
-const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'cp949', 'cp1252'];
 const DELIMITERS = [',', ';', '\t', '|'];
 const CHUNK_BYTES = 64 * 1024;
 const EXCEL_ROW_COUNT = 1_048_576;
@@ -27,16 +23,6 @@ const PARSER_OPTIONS: Options = {
   skip_empty_lines: true,
   ltrim: true,
 };
-
-function decodeText(bytes: Buffer): string {
-  const encoding =
-    chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: MAX_IMPORT_BYTES }).encoding ??
-    'unknown';
-  if (!iconv.encodingExists(encoding)) {
-    throw new ApiError(415, 'import_encoding', `encoding is none of ${ENCODINGS.join(', ')}`);
-  }
-  return iconv.decode(bytes, encoding);
-}
 
 interface Dialect {
   delimiter: string;
@@ -82,8 +68,7 @@ function isPastRowLimit(rowCount: number, { records, invalid_field_length }: Inf
   );
 }
 
-export async function readCsv(bytes: Buffer): Promise<Table> {
-  const text = decodeText(bytes);
+export async function readCsv(text: string): Promise<Table> {
   const { delimiter, width } = chooseDialect(text);
   // csv-parse is slow on each row whose width differs from the first row's, which a title would be.
   const paddedText = `${delimiter.repeat(width - 1)}\n${text}`;

@@ -2,7 +2,8 @@ import type { CurrencyCode } from '@daytile/domain/currencies';
 import { ApiError } from '../../../http/api-error';
 import { mapInChunks } from '../chunks';
 import { type Ambiguity, type Conventions, inferConventions } from './conventions';
-import { readTables } from './file';
+import type { EncodingChoices, SelectableEncoding } from './encoding';
+import { readContent } from './file';
 import type { ExpenseSign } from './formats';
 import {
   type ColumnSelection,
@@ -17,6 +18,7 @@ import { readSourceRows } from './source-rows';
 import type { TableRow } from './table';
 
 export interface ParseOptions extends Partial<Conventions> {
+  encoding?: SelectableEncoding;
   sheetIndex?: number;
   columns?: ColumnSelection;
 }
@@ -36,6 +38,7 @@ interface ParsedRows {
 }
 
 export interface ParsedFile extends ParsedRows {
+  encoding: EncodingChoices | null;
   sheetNames: string[];
   sheetIndex: number;
   layout: Layout;
@@ -71,12 +74,13 @@ export async function parseFile(
   ledgerCurrency: CurrencyCode,
   options: ParseOptions,
 ): Promise<ParsedFile> {
-  const tables = await readTables(bytes);
+  const { tables, encoding } = await readContent(bytes, options.encoding);
   const sheetIndex = options.sheetIndex ?? findDefaultTableIndex(tables);
   const table = tables[sheetIndex];
   if (!table) throw new ApiError(422, 'import_empty', `file has no sheet at index ${sheetIndex}`);
   const layout = findLayout(table, options.columns);
   return {
+    encoding,
     sheetNames: tables.map(({ name }) => name),
     sheetIndex,
     layout,
