@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { dragRowTo } from '../support/gestures';
 import { openProfileRow, pressDialogButton } from '../support/profile';
 import { createExpense, readBody, type TestUser } from '../support/test-user';
 
@@ -35,15 +36,20 @@ test('adds a category with its colour, icon and fixed flag', async ({
     );
 });
 
-test('moves a category up', async ({ page, createUser, signIn }) => {
+test('dragging a category by its handle reorders the list', async ({
+  page,
+  createUser,
+  signIn,
+}) => {
   const user = await createUser();
   await signIn(page, user);
   await openProfileRow(page, 'Categories');
 
-  await page.getByRole('button', { name: 'Reorder' }).click();
-  await page.getByRole('button', { name: 'Move Café up' }).click();
+  await dragRowTo(page.getByTestId('drag-handle-Groceries'), page.getByTestId('drag-handle-Food'));
 
-  await expect.poll(async () => (await listCategories(user))[0]?.name).toBe('Café');
+  await expect
+    .poll(async () => (await listCategories(user)).slice(0, 3).map(({ name }) => name))
+    .toEqual(['Groceries', 'Food', 'Café']);
 });
 
 test('moves the expenses of a deleted category to Other', async ({ page, createUser, signIn }) => {

@@ -1,57 +1,53 @@
-import { XStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import Check from 'lucide-react-native/icons/check';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
+import type { Category } from '@/api/types';
 import { Button } from '@/components/ui/Button';
-import { CategoryIcon } from '@/components/ui/CategoryIcon';
-import { IconButton } from '@/components/ui/IconButton';
 import { InlineMessage } from '@/components/ui/InlineMessage';
-import { ListRow } from '@/components/ui/ListRow';
-import { ListSection } from '@/components/ui/ListSection';
+import { ListFootnote, ListTitle } from '@/components/ui/ListCaption';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { PAGE_MARGIN } from '@/constants/theme';
 import { useAccount } from '@/hooks/useAccount';
 import { useActiveLedger } from '@/hooks/useActiveLedger';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCategories } from '@/hooks/useCategories';
-import { useCategoryName } from '@/hooks/useCategoryName';
 import { useLedgerName } from '@/hooks/useLedgerName';
+import { CategoryRow } from './CategoryRow';
+
+const DRAG_THRESHOLD = 10;
 
 export function CategoriesScreen(): ReactElement {
-  const { t } = useTranslation(['categories', 'common']);
+  const { t } = useTranslation('categories');
   const account = useAccount();
   const ledger = useActiveLedger();
-  const categories = useCategories(ledger.id);
-  const getCategoryName = useCategoryName();
+  const storedCategories = useCategories(ledger.id);
   const getLedgerName = useLedgerName();
-  const [isReordering, setIsReordering] = useState(false);
+  // Keeps a dropped row at its new index until the order is stored.
+  const [reorderedCategories, setReorderedCategories] = useState<Category[] | null>(null);
+  const categories = reorderedCategories ?? storedCategories;
+  // Vertical only, so that the swipe back on iOS still works over the list.
+  const panGesture = useMemo(
+    () => Gesture.Pan().activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD]),
+    [],
+  );
 
-  const reordering = useAsyncAction((categoryId: string, targetIndex: number) => {
-    const categoryIds = categories.map(({ id }) => id).filter((id) => id !== categoryId);
-    categoryIds.splice(targetIndex, 0, categoryId);
-    return account.categories.reorderCategories(ledger.id, categoryIds);
+  const reordering = useAsyncAction((fromIndex: number, toIndex: number) => {
+    const newCategories = reorderItems(categories, fromIndex, toIndex);
+    const categoryIds = newCategories.map(({ id }) => id);
+    setReorderedCategories(newCategories);
+    return account.categories
+      .reorderCategories(ledger.id, categoryIds)
+      .finally(() => setReorderedCategories(null));
   });
 
   return (
     <Screen
-      header={
-        <ScreenHeader
-          title={t('title')}
-          trailing={
-            <IconButton
-              icon={isReordering ? Check : ArrowUpDown}
-              label={t(isReordering ? 'common:actions.done' : 'reorder')}
-              variant={isReordering ? 'accent' : 'card'}
-              onPress={() => setIsReordering(!isReordering)}
-            />
-          }
-        />
-      }
+      isScrollable={false}
+      header={<ScreenHeader title={t('title')} />}
       footer={
         <>
           {reordering.error && <InlineMessage tone="danger" message={reordering.error} />}
@@ -59,45 +55,24 @@ export function CategoriesScreen(): ReactElement {
         </>
       }
     >
-      <ListSection title={getLedgerName(ledger)} footnote={t('footnote')}>
-        {categories.map((category, index) => {
-          const name = getCategoryName(category);
-          const leading = <CategoryIcon category={category} />;
-          return isReordering ? (
-            <ListRow
-              key={category.id}
-              title={name}
-              leading={leading}
-              trailing={
-                <XStack marginVertical={-8} marginRight={-8}>
-                  <IconButton
-                    icon={ChevronUp}
-                    label={t('moveUp', { name })}
-                    variant="plain"
-                    disabled={index === 0}
-                    onPress={() => reordering.run(category.id, index - 1)}
-                  />
-                  <IconButton
-                    icon={ChevronDown}
-                    label={t('moveDown', { name })}
-                    variant="plain"
-                    disabled={index === categories.length - 1}
-                    onPress={() => reordering.run(category.id, index + 1)}
-                  />
-                </XStack>
-              }
-            />
-          ) : (
-            <ListRow
-              key={category.id}
-              title={name}
-              leading={leading}
-              value={category.defaultFixed ? t('common:fixed') : undefined}
-              onPress={() => router.push(`/categories/${category.id}`)}
-            />
-          );
-        })}
-      </ListSection>
+      <ReorderableList
+        data={categories}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <CategoryRow
+            category={item}
+            isFirst={index === 0}
+            isLast={index === categories.length - 1}
+            onMove={(indexOffset) => reordering.run(index, index + indexOffset)}
+          />
+        )}
+        onReorder={({ from, to }) => reordering.run(from, to)}
+        panGesture={panGesture}
+        ListHeaderComponent={<ListTitle title={getLedgerName(ledger)} />}
+        ListFooterComponent={<ListFootnote text={t('footnote')} />}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={{ padding: PAGE_MARGIN, paddingTop: 4 }}
+      />
     </Screen>
   );
 }

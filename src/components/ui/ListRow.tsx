@@ -4,9 +4,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
-export interface ListRowProps {
+export interface ListRowProps extends Pick<
+  TouchableProps,
+  'onLongPress' | 'accessibilityActions' | 'onAccessibilityAction'
+> {
   title: string;
   subtitle?: string;
   /** Muted text at the right. */
@@ -35,6 +38,7 @@ export function ListRow({
   isDestructive = false,
   hasChevron = Boolean(onPress) && !trailing && !isDestructive && isSelected === undefined,
   disabled,
+  ...touchableProps
 }: ListRowProps): ReactElement {
   const content = (
     <>
@@ -70,6 +74,7 @@ export function ListRow({
       onPress={() => onPress()}
       disabled={disabled}
       style={styles.row}
+      {...touchableProps}
     >
       {content}
     </Touchable>

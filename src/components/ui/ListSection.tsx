@@ -1,8 +1,8 @@
-import { XStack, YStack } from '@tamagui/stacks';
+import { YStack } from '@tamagui/stacks';
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { AppText } from './AppText';
 import { Card } from './Card';
 import { Divider } from './Divider';
+import { ListFootnote, ListTitle } from './ListCaption';
 
 export interface ListSectionProps {
   title?: string;
@@ -15,19 +15,8 @@ export interface ListSectionProps {
 
 export function ListSection({ title, detail, footnote, children }: ListSectionProps): ReactElement {
   return (
-    <YStack gap="$2">
-      {title !== undefined && (
-        <XStack justifyContent="space-between" gap="$3" paddingHorizontal="$1.5" paddingTop="$1">
-          <AppText role="heading" variant="captionStrong" color="textMuted" numberOfLines={1}>
-            {title}
-          </AppText>
-          {detail !== undefined && (
-            <AppText variant="captionStrong" color="textMuted" isTabular>
-              {detail}
-            </AppText>
-          )}
-        </XStack>
-      )}
+    <YStack>
+      {title !== undefined && <ListTitle title={title} detail={detail} />}
       <Card padding={0} overflow="hidden">
         <YStack marginTop={-1}>
           {Children.map(
@@ -42,13 +31,7 @@ export function ListSection({ title, detail, footnote, children }: ListSectionPr
           )}
         </YStack>
       </Card>
-      {footnote !== undefined && (
-        <YStack paddingHorizontal="$1.5">
-          <AppText variant="caption" color="textMuted">
-            {footnote}
-          </AppText>
-        </YStack>
-      )}
+      {footnote !== undefined && <ListFootnote text={footnote} />}
     </YStack>
   );
 }

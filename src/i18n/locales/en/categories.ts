@@ -1,8 +1,7 @@
 export const categories = {
   title: 'Categories',
-  footnote: 'The first ten show on the first page when you add an expense.',
+  footnote: 'Drag to reorder. The first ten show on the first page when you add an expense.',
   add: 'Add a category',
-  reorder: 'Reorder',
   moveUp: 'Move {{name}} up',
   moveDown: 'Move {{name}} down',
   newTitle: 'New category',

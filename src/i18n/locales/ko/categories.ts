@@ -3,9 +3,8 @@ import type { categories as english } from '../en/categories';
 
 export const categories: Translation<typeof english> = {
   title: '카테고리',
-  footnote: '앞의 10개가 지출을 기록할 때 첫 페이지에 보여요.',
+  footnote: '끌어서 순서를 바꿀 수 있어요. 앞의 10개가 지출을 기록할 때 첫 페이지에 보여요.',
   add: '카테고리 추가',
-  reorder: '순서 바꾸기',
   moveUp: '{{name}} 위로',
   moveDown: '{{name}} 아래로',
   newTitle: '새 카테고리',
