@@ -10,6 +10,7 @@ import { pressDialogButton } from '../support/profile';
 import { fillRuleForm, pickRuleDate, submitAmountSheet } from '../support/recurring';
 import { createGroup, listExpenses, readBody, type TestUser } from '../support/test-user';
 
+const HEADER_BOTTOM = 110;
 const JANUARY_31 = '2026-01-31T12:00:00+09:00';
 const APRIL_30 = '2026-04-30T12:00:00+09:00';
 
@@ -240,6 +241,16 @@ test.describe('with a rule that has two occurrences', () => {
 
     await expect(page.getByRole('heading', { name: 'Paused' })).toBeVisible();
     await expect(page.getByTestId('monthly-rule-total')).toHaveText('₩0');
+  });
+
+  test('moves a toast above a sheet that opens', async ({ page }) => {
+    await page.getByRole('button', { name: 'Pause' }).click();
+    const toast = page.getByText('Rent is paused');
+    await toast.waitFor();
+
+    await page.getByRole('button', { name: 'Delete', exact: true }).click();
+
+    await expect.poll(async () => (await toast.boundingBox())?.y).toBeLessThan(HEADER_BOTTOM);
   });
 
   test('skips the paused period on resuming', async ({ page, server }) => {

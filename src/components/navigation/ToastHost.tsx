@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 import { AppError } from '@/api/errors';
+import { useOpenSheetStore } from '@/components/ui/openSheetStore';
 import { showToast } from '@/components/ui/show-toast';
 import { ADD_BUTTON_OVERLAP, TAB_BAR_HEIGHT } from '@/constants/theme';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
@@ -16,6 +17,8 @@ export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
+  // A sheet's buttons are at the bottom, where a toast would cover them.
+  const isSheetOpen = useOpenSheetStore(({ openSheetCount }) => openSheetCount > 0);
 
   useNotices((notice) => {
     const viewAction = { label: t('actions.view'), onPress: () => router.push('/failed-changes') };
@@ -34,8 +37,10 @@ export function ToastHost(): ReactElement {
     <Toaster
       // The iOS overlay is modal: VoiceOver could reach nothing else while a toast shows.
       fullWindowOverlay={false}
-      position="bottom-center"
-      offset={insets.bottom + TAB_BAR_HEIGHT + ADD_BUTTON_OVERLAP + TOAST_GAP}
+      position={isSheetOpen ? 'top-center' : 'bottom-center'}
+      offset={
+        (isSheetOpen ? insets.top : insets.bottom + TAB_BAR_HEIGHT + ADD_BUTTON_OVERLAP) + TOAST_GAP
+      }
       gap={TOAST_GAP}
       swipeToDismissDirection="left"
     />

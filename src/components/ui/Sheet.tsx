@@ -17,6 +17,7 @@ import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { trackOpenSheet } from './openSheetStore';
 import { IsSheetOpeningContext, RegisterSheetContext } from './sheet-context';
 
 export interface SheetProps {
@@ -73,6 +74,7 @@ function OpenSheet({
 
   useAndroidBack(onClose);
   useLayoutEffect(() => registerSheet?.(), [registerSheet]);
+  useLayoutEffect(() => trackOpenSheet(), []);
 
   useLayoutEffect(() => {
     const modal = modalRef.current;
