@@ -35,7 +35,7 @@ export function ScreenHeader({
       <XStack flex={1} justifyContent="center">
         {center}
         {!center && title !== undefined && (
-          <AppText role="heading" variant="header" align="center" numberOfLines={1}>
+          <AppText role="heading" variant="header" align="center" numberOfLines={2}>
             {title}
           </AppText>
         )}
