@@ -1,12 +1,11 @@
 import { addDaysToDate } from '@daytile/domain/dates';
 import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
-import { openCapture, saveEntry } from '../support/entry';
+import { addVideoExpense, saveEntry } from '../support/entry';
 import { saveExpenseWithFailedUpload } from '../support/failed-upload';
 import { expect, test } from '../support/fixtures';
 import { pinchOpen, swipeLeft } from '../support/gestures';
 import { switchLedger } from '../support/navigation';
-import { setPermission } from '../support/permissions';
 import { createExpenseAwaitingPhoto, createPhotoExpense } from '../support/photo-expense';
 import { createExpense, createGroup, getToday, listExpenses } from '../support/test-user';
 
@@ -17,16 +16,6 @@ async function openToday(page: Page): Promise<void> {
 async function openMenu(page: Page, categoryName: string): Promise<Locator> {
   await page.getByRole('button', { name: `More actions for ${categoryName}` }).click();
   return page.getByRole('dialog');
-}
-
-async function recordVideoExpense(page: Page): Promise<void> {
-  await setPermission(page, 'geolocation', 'denied');
-  await openCapture(page);
-  await page.getByRole('radio', { name: 'Video' }).click();
-  await page.getByRole('button', { name: 'Start recording' }).click();
-  await expect(page.getByRole('timer')).not.toHaveText('0:00 / 0:15');
-  await page.getByRole('button', { name: 'Stop recording' }).click();
-  await saveEntry(page, 'Café', '5');
 }
 
 async function isMostlyGreen(locator: Locator): Promise<boolean> {
@@ -189,7 +178,7 @@ test('a video recorded on one device plays on another', async ({
 }) => {
   const user = await createUser();
   await signIn(page, user);
-  await recordVideoExpense(page);
+  await addVideoExpense(page, 'Café');
   await expect
     .poll(() => listExpenses(user))
     .toMatchObject([{ media: { uploadState: 'uploaded' } }]);

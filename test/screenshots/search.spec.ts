@@ -1,6 +1,7 @@
 import { expect, test } from '../support/fixtures';
 import { SEED_USERS, switchLedger } from '../support/navigation';
 import { takeScreenshot } from '../support/screenshots';
+import { createGroup } from '../support/test-user';
 
 test('search', async ({ page, t, signIn }) => {
   await signIn(page, SEED_USERS.owner);
@@ -31,4 +32,24 @@ test('search in an empty ledger', async ({ page, t, createUser, signIn }) => {
   await page.getByRole('button', { name: t('home:search') }).click();
   await expect(page.getByText(t('search:empty.title'))).toBeVisible();
   await takeScreenshot(page, 'search-empty');
+});
+
+test('search before the ledger has downloaded', async ({
+  page,
+  context,
+  t,
+  createUser,
+  signIn,
+}) => {
+  const user = await createUser();
+  await signIn(page, user);
+  await page.route('**/changes*', () => undefined);
+  await createGroup(user);
+  await switchLedger(page, 'Our home');
+  await page.getByRole('button', { name: t('home:search') }).click();
+  await takeScreenshot(page, 'search-loading');
+
+  await context.setOffline(true);
+  await expect(page.getByText(t('search:incomplete'))).toBeVisible();
+  await takeScreenshot(page, 'search-offline');
 });

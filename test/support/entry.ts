@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { setPermission } from './permissions';
 
 /** The helpers below work in both languages, apart from `categoryName`. */
 const KEY_NAMES: Record<string, RegExp> = {
@@ -35,7 +36,11 @@ export async function pressSave(page: Page): Promise<void> {
 }
 
 /** Completes an open form. */
-export async function saveEntry(page: Page, categoryName: string, amount: string): Promise<void> {
+export async function saveEntry(
+  page: Page,
+  categoryName: string | RegExp,
+  amount: string,
+): Promise<void> {
   await page.getByRole('radio', { name: categoryName, exact: true }).click();
   await typeAmount(page, amount);
   await pressSave(page);
@@ -46,4 +51,15 @@ export async function addExpense(page: Page, categoryName: string, amount: strin
   await openEntryWithoutMedia(page);
   await saveEntry(page, categoryName, amount);
   await expect(page.getByTestId('typed-amount')).toBeHidden();
+}
+
+/** Records a short video with the camera, without a location, and saves it. */
+export async function addVideoExpense(page: Page, categoryName: string | RegExp): Promise<void> {
+  await setPermission(page, 'geolocation', 'denied');
+  await openCapture(page);
+  await page.getByRole('radio', { name: /^(Video|동영상)$/ }).click();
+  await page.getByRole('button', { name: /^(Start recording|녹화 시작)$/ }).click();
+  await expect(page.getByRole('timer')).not.toHaveText('0:00 / 0:15');
+  await page.getByRole('button', { name: /^(Stop recording|녹화 끝내기)$/ }).click();
+  await saveEntry(page, categoryName, '4500');
 }
