@@ -1,6 +1,12 @@
 import { del, entries, set } from 'idb-keyval';
 
-import type { FileReader, FileTransfer, MediaFiles } from '@/services/files';
+import type {
+  DownloadRequest,
+  FileReader,
+  FileTransfer,
+  FileUploadRequest,
+  MediaFiles,
+} from '@/services/files';
 import { postMultipart } from '@/services/multipart';
 
 /** Reads a `blob:` or `data:` URI, which needs no network. */
@@ -36,14 +42,40 @@ export async function loadMediaFiles(): Promise<MediaFiles> {
   };
 }
 
+/** `fetch` reports no upload progress, so these transfers use XMLHttpRequest. */
+function sendRequest(
+  { url, headers, onProgress, signal }: FileUploadRequest | DownloadRequest,
+  body?: FormData,
+): Promise<Response> {
+  return new Promise((resolve, reject) => {
+    signal?.throwIfAborted();
+    const request = new XMLHttpRequest();
+    request.open(body ? 'POST' : 'GET', url);
+    request.responseType = 'blob';
+    for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
+    (body ? request.upload : request).onprogress = ({ loaded, total }) =>
+      onProgress?.({ byteCount: loaded, totalByteCount: total || null });
+    request.onloadend = () => {
+      if (request.status === 0) reject(new Error(`request to ${url} got no response`));
+      else resolve(new Response(request.response as Blob, { status: request.status }));
+    };
+    signal?.addEventListener('abort', () => request.abort());
+    request.send(body);
+  });
+}
+
 export const fileTransfer: FileTransfer = {
   uploadFiles: (request) => postMultipart(request, readBlob),
-  async downloadFile({ url, headers, fileName, onProgress, signal }) {
-    const response = await fetch(url, { headers, signal });
+  async uploadFile(request) {
+    const body = new FormData();
+    for (const [name, value] of Object.entries(request.fields)) body.append(name, value);
+    body.append('file', await readBlob(request.fileUri));
+    return sendRequest(request, body);
+  },
+  async downloadFile(request) {
+    const response = await sendRequest(request);
     if (!response.ok) throw new Error(`download returned status ${response.status}`);
-    const blob = await response.blob();
-    onProgress?.(blob.size);
     // The fragment gives `shareFile` the name that a file URI would carry.
-    return `${URL.createObjectURL(blob)}#${encodeURIComponent(fileName)}`;
+    return `${URL.createObjectURL(await response.blob())}#${encodeURIComponent(request.fileName)}`;
   },
 };

@@ -1,4 +1,4 @@
-import type { DownloadRequest } from '@/services/files';
+import type { DownloadRequest, FileUploadRequest } from '@/services/files';
 import type { Services } from '@/services/services';
 
 import { type ApiClient, type Authorize, createApiClient, requireSuccess } from './client';
@@ -9,6 +9,8 @@ export interface AccountApi {
   client: ApiClient;
   /** Streams a response into the cache directory and resolves to the file's URI. */
   downloadFile(path: string, options: Omit<DownloadRequest, 'url' | 'headers'>): Promise<string>;
+  /** A multipart POST of one file, with progress. Rejects like `client`. */
+  uploadFile(path: string, options: Omit<FileUploadRequest, 'url' | 'headers'>): Promise<Response>;
   /** A multipart POST; `fileUris` maps part names to local files. Rejects like `client`. */
   uploadFiles(
     path: string,
@@ -25,6 +27,13 @@ export function createAccountApi(
   const client = createApiClient({ apiUrl, fetch, authorize });
   return {
     client,
+
+    uploadFile: (path, options) =>
+      requireSuccess(
+        authorize((headers) =>
+          fileTransfer.uploadFile({ ...options, url: apiUrl + path, headers }),
+        ),
+      ),
 
     uploadFiles: (path, fields, fileUris) =>
       requireSuccess(

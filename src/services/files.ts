@@ -9,6 +9,19 @@ export interface MediaFiles {
   listNames(): Promise<string[]>;
 }
 
+export interface TransferProgress {
+  byteCount: number;
+  /** Null when the server does not state the size. */
+  totalByteCount: number | null;
+}
+
+interface TransferRequest {
+  url: string;
+  headers: Record<string, string>;
+  onProgress?: (progress: TransferProgress) => void;
+  signal?: AbortSignal;
+}
+
 export interface UploadRequest {
   url: string;
   headers: Record<string, string>;
@@ -17,17 +30,21 @@ export interface UploadRequest {
   fileUris: Record<string, string>;
 }
 
-export interface DownloadRequest {
-  url: string;
-  headers: Record<string, string>;
+export interface FileUploadRequest extends TransferRequest {
+  fields: Record<string, string>;
+  /** Sent as the part `file`, after `fields`. */
+  fileUri: string;
+}
+
+export interface DownloadRequest extends TransferRequest {
   fileName: string;
-  onProgress?: (writtenByteCount: number) => void;
-  signal?: AbortSignal;
 }
 
 export interface FileTransfer {
   /** A multipart POST. Like `fetch`, it resolves for every HTTP status. */
   uploadFiles(request: UploadRequest): Promise<Response>;
+  /** Like `uploadFiles`, for one file, whose progress the platform can report. */
+  uploadFile(request: FileUploadRequest): Promise<Response>;
   /** Streams into the cache directory and returns the file URI. Rejects unless the status is 2xx. */
   downloadFile(request: DownloadRequest): Promise<string>;
 }

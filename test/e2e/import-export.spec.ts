@@ -1,7 +1,12 @@
 import { text } from 'node:stream/consumers';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
-import { chooseCsvFile } from '../support/import-file';
+import {
+  AMBIGUOUS_ENCODING_FILE,
+  chooseCsvFile,
+  limitThroughput,
+  LONG_HISTORY_LINES,
+} from '../support/import-file';
 import { openProfileRow } from '../support/profile';
 import { createExpense, getToday, listExpenses } from '../support/test-user';
 
@@ -87,6 +92,47 @@ test('a sheet imports after the user maps its columns and picks the date order',
 
   await expect(page.getByText('1 expense imported')).toBeVisible();
   expect(await listExpenses(user)).toMatchObject([{ date: '2025-03-04', amount: '7000' }]);
+});
+
+test('a file imports in the encoding that the user picks', async ({ page, createUser, signIn }) => {
+  const user = await createUser();
+  await signIn(page, user);
+  await openProfileRow(page, 'Import & export');
+  await chooseCsvFile(page, 'Choose a file', AMBIGUOUS_ENCODING_FILE);
+
+  await pressButton(page, 'Change');
+  await page.getByRole('radio', { name: /^밥/ }).click();
+  await expect(page.getByText('Read as Korean text')).toBeVisible();
+  await pressButton(page, 'Import 1 expense');
+
+  await expect(page.getByText('1 expense imported')).toBeVisible();
+  expect(await listExpenses(user)).toMatchObject([{ note: '밥' }]);
+});
+
+test('a slow upload shows how much is sent', async ({ page, createUser, signIn }) => {
+  await signIn(page, await createUser());
+  await openProfileRow(page, 'Import & export');
+  await limitThroughput(page, { upload: 20_000 });
+
+  await chooseCsvFile(page, 'Choose a file', LONG_HISTORY_LINES);
+
+  await expect(page.getByText(/^Step 1 of 2 · [1-9]\d?%$/)).toBeVisible();
+});
+
+test('closing during an upload lets the user choose another file', async ({
+  page,
+  createUser,
+  signIn,
+}) => {
+  await signIn(page, await createUser());
+  await openProfileRow(page, 'Import & export');
+  await page.route('**/imports/preview', () => undefined, { times: 1 });
+  await chooseCsvFile(page, 'Choose a file', LONG_HISTORY_LINES);
+
+  await pressButton(page, 'Close');
+  await chooseCsvFile(page, 'Choose a file', HISTORY_LINES);
+
+  await expect(page.getByTestId('import-total')).toContainText('24,500');
 });
 
 test('a refused file shows its cause', async ({ page, createUser, signIn }) => {

@@ -75,6 +75,8 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     clearCaches: doNothing,
     fileTransfer: {
       uploadFiles: (request) => postMultipart(request, (uri) => new Blob([uri])),
+      uploadFile: ({ fileUri, ...request }) =>
+        postMultipart({ ...request, fileUris: { file: fileUri } }, (uri) => new Blob([uri])),
       downloadFile: async ({ fileName }) => `file:///cache/${fileName}`,
     },
     documentPicker: { pickDocument: async () => null },

@@ -1,6 +1,11 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
-import { chooseCsvFile } from '../support/import-file';
+import {
+  AMBIGUOUS_ENCODING_FILE,
+  chooseCsvFile,
+  limitThroughput,
+  LONG_HISTORY_LINES,
+} from '../support/import-file';
 import { SEED_USERS, switchLedger } from '../support/navigation';
 import { takeScreenshot } from '../support/screenshots';
 
@@ -30,8 +35,9 @@ test('export', async ({ page, context, signIn, t }) => {
   await takeScreenshot(page, 'export-period');
   await page.getByRole('radio', { name: t('importExport:export.periods.custom') }).click();
   await page.getByRole('radio', { name: t('importExport:export.zip') }).click();
-  await page.route('**/exports?*', () => undefined);
+  await limitThroughput(page, { download: 100_000 });
   await page.getByRole('button', { name: /^Export \d|건 내보내기$/ }).click();
+  await expect(page.getByText(t('importExport:export.downloading'))).toBeVisible();
   await takeScreenshot(page, 'export-progress');
 
   await pressButton(page, t('common:actions.cancel'));
@@ -89,10 +95,28 @@ test('import questions and failure', async ({ page, createUser, signIn, t }) => 
     await pressButton(page, t('common:actions.close'));
   }
 
-  await page.route('**/imports/preview', () => undefined);
-  await chooseCsvFile(page, chooseLabel, MONEFY_LINES);
-  await expect(page.getByText(t('importExport:import.reading'))).toBeVisible();
-  await takeScreenshot(page, 'import-reading');
+  await chooseCsvFile(page, chooseLabel, AMBIGUOUS_ENCODING_FILE);
+  await expect(page.getByTestId('import-total')).toBeVisible();
+  await takeScreenshot(page, 'import-encoding');
+  await pressButton(page, t('importExport:encoding.change'));
+  await takeScreenshot(page, 'import-encoding-choices');
+});
+
+test('import progress', async ({ page, createUser, signIn, t }) => {
+  await signIn(page, await createUser());
+  await page.goto('/import-export');
+  await expect(page.getByText(t('importExport:import.title'))).toBeVisible();
+
+  await limitThroughput(page, { upload: 100_000 });
+  await chooseCsvFile(page, t('importExport:import.chooseFile'), LONG_HISTORY_LINES);
+  await takeScreenshot(page, 'import-sending');
+
+  const count = LONG_HISTORY_LINES.length - 1;
+  await expect(page.getByTestId('import-total')).toBeVisible();
+  await limitThroughput(page, { download: 10 });
+  await pressButton(page, t('importExport:import.confirm', { count }));
+  await expect(page.getByText(t('importExport:import.adding', { count }))).toBeVisible();
+  await takeScreenshot(page, 'import-adding');
 });
 
 test('expired access', async ({ page, signIn, t }) => {

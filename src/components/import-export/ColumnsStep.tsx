@@ -6,6 +6,7 @@ import { ListSection } from '@/components/ui/ListSection';
 import { OptionSheet, type SheetOption } from '@/components/ui/OptionSheet';
 import { PageIntro } from '@/components/ui/PageIntro';
 import { Screen } from '@/components/ui/Screen';
+import { EncodingRow } from './EncodingRow';
 import type { ColumnSelection, ImportOptions, ImportPreview } from './types';
 import { WorksheetRow } from './WorksheetRow';
 
@@ -30,6 +31,7 @@ const SIGNS = ['positive', 'negative'] as const;
 
 export function ColumnsStep({ header, preview, onSubmit }: ColumnsStepProps): ReactElement {
   const { t } = useTranslation(['importExport', 'common']);
+  const { encoding, sheetIndex } = preview.options;
   const [columns, setColumns] = useState(preview.options.columns ?? EMPTY_SELECTION);
   const [expenseSign, setExpenseSign] = useState(preview.options.expenseSign);
   const [openField, setOpenField] = useState<Field | null>(null);
@@ -48,13 +50,14 @@ export function ColumnsStep({ header, preview, onSubmit }: ColumnsStepProps): Re
         <Button
           label={t('common:actions.continue')}
           disabled={REQUIRED_FIELDS.some((field) => columns[field] === null)}
-          onPress={() => onSubmit({ sheetIndex: preview.options.sheetIndex, columns, expenseSign })}
+          onPress={() => onSubmit({ encoding, sheetIndex, columns, expenseSign })}
         />
       }
     >
       <PageIntro title={t('columns.heading')} message={t('columns.message')} />
       <ListSection>
         {preview.sheetNames.length > 1 && <WorksheetRow preview={preview} onSelect={onSubmit} />}
+        {preview.encoding && <EncodingRow encoding={preview.encoding} onSelect={onSubmit} />}
         {FIELDS.map((field) => {
           const option = columnOptions.find(({ value }) => value === columns[field]);
           const emptyText = t(REQUIRED_FIELDS.includes(field) ? 'columns.choose' : 'columns.none');

@@ -1,39 +1,36 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
-import { useThemeColors } from '@/hooks/useThemeColors';
+import type { TransferProgress } from '@/services/files';
+import { ProgressCard } from './ProgressCard';
 
 export interface ExportProgressProps {
-  byteCount: number;
+  progress: TransferProgress | null;
   onCancel: () => void;
 }
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 
-export function ExportProgress({ byteCount, onCancel }: ExportProgressProps): ReactElement {
-  const { t } = useTranslation(['importExport', 'common']);
+export function ExportProgress({ progress, onCancel }: ExportProgressProps): ReactElement {
+  const { t } = useTranslation('importExport');
   const { formatDecimal } = useMoneyFormatter();
-  const colors = useThemeColors();
-  const megabytes = formatDecimal((byteCount / BYTES_PER_MEGABYTE).toFixed(1));
+  const formatMegabytes = (byteCount: number): string =>
+    formatDecimal((byteCount / BYTES_PER_MEGABYTE).toFixed(1));
 
+  if (!progress)
+    return <ProgressCard label={t('export.preparing')} fraction={null} onCancel={onCancel} />;
+  const { byteCount, totalByteCount } = progress;
+  const megabytes = formatMegabytes(byteCount);
   return (
-    <Card
-      flexDirection="row"
-      alignItems="center"
-      gap="$3"
-      paddingVertical="$1"
-      paddingRight={0}
-      borderRadius="$button"
-    >
-      <ActivityIndicator aria-hidden color={colors.accent} />
-      <AppText role="status" weight="medium" flex={1} isTabular>
-        {byteCount === 0 ? t('export.preparing') : t('export.downloaded', { megabytes })}
-      </AppText>
-      <Button label={t('common:actions.cancel')} variant="plain" size="small" onPress={onCancel} />
-    </Card>
+    <ProgressCard
+      label={t('export.downloading')}
+      detail={
+        totalByteCount === null
+          ? t('export.size', { megabytes })
+          : t('export.sizeOfTotal', { megabytes, totalMegabytes: formatMegabytes(totalByteCount) })
+      }
+      fraction={totalByteCount === null ? null : byteCount / totalByteCount}
+      onCancel={onCancel}
+    />
   );
 }

@@ -103,7 +103,7 @@ export function ExportSection({ ledgerId }: ExportSectionProps): ReactElement {
       </ListSection>
       {exportAction.error !== null && <InlineMessage tone="danger" message={exportAction.error} />}
       {exportAction.isPending ? (
-        <ExportProgress byteCount={exportAction.byteCount} onCancel={exportAction.cancel} />
+        <ExportProgress progress={exportAction.progress} onCancel={exportAction.cancel} />
       ) : (
         <Button
           label={getButtonLabel()}

@@ -8,6 +8,9 @@ import { InlineMessage } from '@/components/ui/InlineMessage';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { Screen } from '@/components/ui/Screen';
+import { EncodingNotice } from './EncodingNotice';
+import { EncodingRow } from './EncodingRow';
+import { ImportProgress } from './ImportProgress';
 import { PreviewSummary } from './PreviewSummary';
 import { SkippedRows } from './SkippedRows';
 import type { ImportPreview } from './types';
@@ -34,25 +37,28 @@ export function PreviewStep({
   const { t } = useTranslation('importExport');
   const { confirmation, reading } = flow;
   const { isPending } = confirmation;
-  const count = preview.expenseCount;
+  const { expenseCount: count, encoding } = preview;
 
   const footer = (
     <>
       {confirmation.error !== null && <InlineMessage tone="danger" message={confirmation.error} />}
-      {count === 0 ? (
+      {count === 0 && (
         <Button label={t('import.chooseAnother')} onPress={() => reading.run('picker')} />
-      ) : (
-        <Button
-          label={isPending ? t('import.importing') : t('import.confirm', { count })}
-          isLoading={isPending}
-          onPress={confirmation.run}
-        />
+      )}
+      {count > 0 && !isPending && (
+        <Button label={t('import.confirm', { count })} onPress={confirmation.run} />
+      )}
+      {isPending && (
+        <ImportProgress progress={flow.progress} processingLabel={t('import.adding', { count })} />
       )}
     </>
   );
 
   return (
     <Screen header={header} footer={footer}>
+      {encoding && encoding.value !== 'utf-8' && (
+        <EncodingNotice encoding={encoding} disabled={isPending} onSelect={reading.run} />
+      )}
       {count === 0 ? (
         <Card>
           <EmptyState
@@ -70,6 +76,9 @@ export function PreviewStep({
         <ListRow title={fileName} value={t(`formats.${preview.format}`)} />
         {preview.sheetNames.length > 1 && (
           <WorksheetRow preview={preview} disabled={isPending} onSelect={reading.run} />
+        )}
+        {encoding && (
+          <EncodingRow encoding={encoding} disabled={isPending} onSelect={reading.run} />
         )}
         <ListRow title={t('columns.title')} disabled={isPending} onPress={onEditColumns} />
       </ListSection>

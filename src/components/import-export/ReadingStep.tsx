@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { useThemeColors } from '@/hooks/useThemeColors';
+import { ImportProgress } from './ImportProgress';
 import type { ImportFlow } from './useImportFlow';
 
 export interface ReadingStepProps {
@@ -15,7 +14,6 @@ export interface ReadingStepProps {
 
 export function ReadingStep({ header, fileName, flow }: ReadingStepProps): ReactElement {
   const { t } = useTranslation(['importExport', 'common']);
-  const colors = useThemeColors();
   const { reading, options } = flow;
 
   return (
@@ -26,7 +24,7 @@ export function ReadingStep({ header, fileName, flow }: ReadingStepProps): React
           title={t('import.reading')}
           message={`${fileName}\n${t('import.readingHint')}`}
         >
-          <ActivityIndicator aria-label={t('common:loading')} color={colors.accent} />
+          <ImportProgress progress={flow.progress} processingLabel={t('import.checking')} />
         </EmptyState>
       ) : (
         <EmptyState

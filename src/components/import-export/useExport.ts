@@ -6,13 +6,15 @@ import { useAccount } from '@/hooks/useAccount';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
+import type { TransferProgress } from '@/services/files';
 
 const MIME_TYPES = { csv: 'text/csv', zip: 'application/zip' };
 
 export type ExportFormat = keyof typeof MIME_TYPES;
 
 interface ExportAction extends AsyncAction<[range: DateRange | null, format: ExportFormat]> {
-  byteCount: number;
+  /** Null until the download starts. */
+  progress: TransferProgress | null;
   cancel: () => void;
 }
 
@@ -23,7 +25,7 @@ export function useExport(ledgerId: string): ExportAction {
   const language = useLanguage();
   const today = useToday();
   const controllerRef = useRef<AbortController | null>(null);
-  const [byteCount, setByteCount] = useState(0);
+  const [progress, setProgress] = useState<TransferProgress | null>(null);
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
@@ -32,14 +34,14 @@ export function useExport(ledgerId: string): ExportAction {
     const { signal } = controllerRef.current;
     const query = new URLSearchParams({ ledgerId, format, language, ...range });
     const fileName = `daytile-${range ? `${range.from}_${range.to}` : today}.${format}`;
-    setByteCount(0);
+    setProgress(null);
     try {
       // The server writes the file, so it needs the expenses that are still queued here.
       await sync.syncNow();
       const uri = await api.downloadFile(`/exports?${query}`, {
         fileName,
         signal,
-        onProgress: setByteCount,
+        onProgress: setProgress,
       });
       if (!signal.aborted) await sharing.shareFile(uri, MIME_TYPES[format]);
     } catch (error) {
@@ -47,5 +49,5 @@ export function useExport(ledgerId: string): ExportAction {
     }
   });
 
-  return { ...action, byteCount, cancel: () => controllerRef.current?.abort() };
+  return { ...action, progress, cancel: () => controllerRef.current?.abort() };
 }

@@ -1,11 +1,11 @@
 import { MAX_IMPORT_BYTES } from '@daytile/domain/limits';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { AppError } from '@/api/errors';
 import { useAccount } from '@/hooks/useAccount';
 import { useApi } from '@/hooks/useApi';
 import { type AsyncAction, useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
-import type { PickedDocument } from '@/services/files';
+import type { PickedDocument, TransferProgress } from '@/services/files';
 import type { ImportOptions, ImportPreview, ImportRecord } from './types';
 
 const PREVIEW_EXPENSE_COUNT = 3;
@@ -15,6 +15,8 @@ export interface ImportFlow {
   file: PickedDocument | null;
   preview: ImportPreview | null;
   result: ImportRecord | null;
+  /** Of the pending request's upload; null until its first bytes are sent. */
+  progress: TransferProgress | null;
   reading: AsyncAction<[source: 'picker' | ImportOptions]>;
   confirmation: AsyncAction<[]>;
   /** The options of the latest preview request, for a retry. */
@@ -29,6 +31,7 @@ interface Draft {
   options: ImportOptions;
   preview?: ImportPreview;
   result?: ImportRecord;
+  progress?: TransferProgress;
 }
 
 export function useImportFlow(ledgerId: string): ImportFlow {
@@ -36,6 +39,9 @@ export function useImportFlow(ledgerId: string): ImportFlow {
   const { sync } = useAccount();
   const { documentPicker, cryptography } = useServices();
   const [draft, setDraft] = useState<Draft | null>(null);
+  const previewControllerRef = useRef<AbortController | null>(null);
+
+  useEffect(() => () => previewControllerRef.current?.abort(), []);
 
   /** An answer that arrives after the user has left its draft is dropped. */
   function updateDraft(id: string, changes: Partial<Draft>): void {
@@ -44,14 +50,20 @@ export function useImportFlow(ledgerId: string): ImportFlow {
 
   async function postFile<Result>(
     path: string,
-    { file, options }: Draft,
+    { id, file, options }: Draft,
     fields: Record<string, string>,
+    signal?: AbortSignal,
   ): Promise<Result> {
     if ((file.byteCount ?? 0) > MAX_IMPORT_BYTES) {
       throw new AppError('import_size_limit', `file exceeds ${MAX_IMPORT_BYTES} bytes`);
     }
-    const allFields = { ledgerId, options: JSON.stringify(options), ...fields };
-    const response = await api.uploadFiles(path, allFields, { file: file.uri });
+    updateDraft(id, { progress: undefined });
+    const response = await api.uploadFile(path, {
+      fields: { ledgerId, options: JSON.stringify(options), ...fields },
+      fileUri: file.uri,
+      signal,
+      onProgress: (progress) => updateDraft(id, { progress }),
+    });
     return (await response.json()) as Result;
   }
 
@@ -74,19 +86,26 @@ export function useImportFlow(ledgerId: string): ImportFlow {
     setDraft(nextDraft);
     confirmation.clearError();
     const fields = { maxExpenseCount: String(PREVIEW_EXPENSE_COUNT) };
-    updateDraft(nextDraft.id, {
-      preview: await postFile<ImportPreview>('/imports/preview', nextDraft, fields),
-    });
+    previewControllerRef.current = new AbortController();
+    const { signal } = previewControllerRef.current;
+    try {
+      const preview = await postFile<ImportPreview>('/imports/preview', nextDraft, fields, signal);
+      updateDraft(nextDraft.id, { preview });
+    } catch (error) {
+      if (!signal.aborted) throw error;
+    }
   });
 
   return {
     file: draft?.file ?? null,
     preview: draft?.preview ?? null,
     result: draft?.result ?? null,
+    progress: draft?.progress ?? null,
     options: draft?.options ?? {},
     reading,
     confirmation,
     close() {
+      previewControllerRef.current?.abort();
       setDraft(null);
       reading.clearError();
     },
