@@ -28,17 +28,14 @@ export interface MonthImageScreenProps {
   month: string;
 }
 
-/** Gives every month's picture the same proportions, whatever its week count. */
+/** Gives every month's picture the same proportions, whatever its week count or the phone's height. */
 const GRID_HEIGHT_PER_WINDOW_WIDTH = 0.98;
-
-/** The header, the footer and the picture's own title and logo. */
-const RESERVED_HEIGHT = 360;
 
 export function MonthImageScreen({ month }: MonthImageScreenProps): ReactElement {
   const { t } = useTranslation(['home', 'common']);
   const { formatDate } = useDateFormatter();
   const { viewSnapshot, sharing } = useServices();
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const ledger = useActiveLedger();
   const { status, expenses, calendar, retry } = useCalendarMonth(ledger, month);
   const imageRef = useRef<View>(null);
@@ -104,10 +101,7 @@ export function MonthImageScreen({ month }: MonthImageScreenProps): ReactElement
           month={month}
           calendar={calendar}
           cellHeight={fitCellHeight(
-            {
-              width,
-              height: Math.min(width * GRID_HEIGHT_PER_WINDOW_WIDTH, height - RESERVED_HEIGHT),
-            },
+            { width, height: width * GRID_HEIGHT_PER_WINDOW_WIDTH },
             countWeeksInMonth(month),
           )}
           areAmountsShown={areAmountsShown}
