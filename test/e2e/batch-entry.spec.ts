@@ -83,5 +83,5 @@ test('a photo that is already recorded is flagged', async ({ page }) => {
 
   await pickFromGallery(page, photos);
 
-  await expect(page.getByText('Already recorded: ₩1 on 1 Mar')).toBeVisible();
+  await expect(page.getByText('Already saved: ₩1, 1 Mar')).toBeVisible();
 });

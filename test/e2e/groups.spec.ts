@@ -179,7 +179,7 @@ test('names the members and the expense count before deleting a group', async ({
   await page.getByRole('button', { name: 'Delete group' }).click();
 
   await expect(
-    page.getByText('This erases 1 expense, photos included, for Mina, Joon.'),
+    page.getByText('This erases 1 expense, photos included, for everyone (Mina, Joon).'),
   ).toBeVisible();
 });
 

@@ -69,7 +69,7 @@ test('acceptance check 6: rent from the 31st is generated on 30 April', async ({
   await fillRuleForm(page, 'Rent', 'Housing', '850000');
   await pressSave(page);
   await expect(
-    page.getByRole('button', { name: 'Rent, ₩850,000, Monthly · Next 28 Feb' }),
+    page.getByRole('button', { name: 'Rent, ₩850,000, Monthly, Next 28 Feb' }),
   ).toBeVisible();
 
   await page.clock.setSystemTime(APRIL_30);
@@ -89,7 +89,7 @@ test('says how many missed occurrences Save records', async ({ page, createUser,
   await fillRuleForm(page, 'Rent', 'Housing', '850000');
 
   await pickRuleDate(page, 'Starts', '2026-02-15');
-  await expect(page.getByText('Saving records 3 expenses now')).toBeVisible();
+  await expect(page.getByText('3 expenses are added when you save')).toBeVisible();
   await pressSave(page);
 
   await expect

@@ -94,7 +94,7 @@ test('batch entry with suggestions', async ({ page, t, createUser, signIn }) => 
   await takeScreenshot(page, 'entry-batch-suggestions');
 
   await pressSave(page);
-  await expect(page.getByText(/^(Already recorded|이미 기록했어요)/)).toBeVisible();
+  await expect(page.getByText(/^(Already saved|이미 기록했어요)/)).toBeVisible();
   await takeScreenshot(page, 'entry-batch-already-recorded');
 });
 

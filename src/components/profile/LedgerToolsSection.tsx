@@ -46,7 +46,7 @@ export function LedgerToolsSection({ ledger, title }: LedgerToolsSectionProps): 
       />
       <ListRow
         title={t('categories')}
-        value={String(categoryCount)}
+        value={categoryCount > 0 ? String(categoryCount) : undefined}
         leading={<IconCircle icon={Shapes} color={ICON_COLORS.violet} />}
         onPress={() => openTool('/categories')}
       />

@@ -1,4 +1,5 @@
 import { canModifyRow } from '@daytile/domain/permissions';
+import { YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
@@ -42,8 +43,8 @@ export function RuleRow({
   const togglePause = useRulePause();
 
   const amount = formatMoney(rule.amount, rule.currency);
+  const interval = t(`intervals.${rule.interval}`);
   const subtitle = [
-    t(`intervals.${rule.interval}`),
     nextDueDate && t('nextDue', { date: formatRelativeDate(nextDueDate, today) }),
     ledger.kind === 'group' && getMemberName(ledger, rule.payerId),
   ]
@@ -66,19 +67,24 @@ export function RuleRow({
     <SwipeableRow actions={canModifyRow(profile.id, rule, ledger) ? actions : []}>
       <ListRow
         title={rule.name}
-        subtitle={subtitle}
-        label={`${rule.name}, ${amount}, ${subtitle}`}
+        subtitle={subtitle || undefined}
+        label={[rule.name, amount, interval, subtitle].filter(Boolean).join(', ')}
         leading={<CategoryIcon category={category} size={40} />}
         trailing={
-          <AppText
-            variant="bodyStrong"
-            color={status === 'active' ? 'text' : 'textMuted'}
-            align="right"
-            isTabular
-            style={{ maxWidth: '50%', letterSpacing: -0.4 }}
-          >
-            {amount}
-          </AppText>
+          <YStack alignItems="flex-end" maxWidth="50%">
+            <AppText
+              variant="bodyStrong"
+              color={status === 'active' ? 'text' : 'textMuted'}
+              align="right"
+              isTabular
+              style={{ letterSpacing: -0.4 }}
+            >
+              {amount}
+            </AppText>
+            <AppText variant="caption" color="textMuted">
+              {interval}
+            </AppText>
+          </YStack>
         }
         onPress={() => router.push(`/recurring/${rule.id}`)}
       />

@@ -23,7 +23,7 @@ export function ErrorState({
   return (
     <EmptyState
       illustration={isOffline ? 'offline' : 'error'}
-      title={title ?? t('errorTitle')}
+      title={title ?? t(isOffline ? 'offlineTitle' : 'errorTitle')}
       message={message}
       action={{ label: t('actions.retry'), onPress: onRetry }}
       isCompact={isCompact}

@@ -12,13 +12,13 @@ export const auth = {
   'sign-in': {
     tab: 'I have an account',
     title: 'Welcome back',
-    message: 'Your calendar is right where you left it.',
+    message: 'Pick up where you left off.',
     submit: 'Sign in',
   },
   'sign-up': {
     tab: 'I’m new',
     title: 'Create your account',
-    message: 'Your free trial starts now. No card needed.',
+    message: 'Try it free. No card needed.',
     submit: 'Create account',
   },
   email: 'Email',
@@ -39,7 +39,7 @@ export const auth = {
   onboarding: {
     step: 'Step {{stepNumber}} of {{stepCount}}',
     profileTitle: 'Make it yours',
-    profileMessage: 'Two details and your calendar is ready.',
+    profileMessage: 'Just two details to get started.',
     name: 'Your name',
     nameHint: 'People in your groups see this name.',
     currency: 'Currency',

@@ -21,6 +21,7 @@ export const common = {
     view: 'View',
   },
   loading: 'Loading',
+  offlineTitle: 'You’re offline',
   errorTitle: 'Something went wrong',
   fixed: 'Fixed',
   variable: 'Variable',

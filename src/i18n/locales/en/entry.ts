@@ -65,7 +65,7 @@ export const entry = {
     removeLocation: 'Remove location',
     removeLocationHint: 'The expense won’t appear on the map',
     unreadable: 'This file couldn’t be read or stored. Replace or remove it.',
-    alreadyRecorded: 'Already recorded: {{amount}} on {{date}}',
+    alreadyRecorded: 'Already saved: {{amount}}, {{date}}',
   },
   rate: {
     title: 'Exchange rate',

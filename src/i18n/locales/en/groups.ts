@@ -87,7 +87,8 @@ export const groups = {
   delete: {
     action: 'Delete group',
     title: 'Delete “{{name}}”?',
-    message: 'This erases {{expenses}}, photos included, for {{names}}. It can’t be undone.',
+    message:
+      'This erases {{expenses}}, photos included, for everyone ({{names}}). It can’t be undone.',
     allExpenses: 'all expenses',
     transferInstead: 'Transfer ownership instead',
     confirm: 'Delete for everyone',

@@ -12,7 +12,7 @@ export const plan = {
   details: {
     monthly: 'Paid until {{date}}.',
     lifetime: 'Everything is yours for good. Thank you!',
-    expired: 'Ended on {{date}}. You can still view, edit and export everything.',
+    expired: 'Your access ran until {{date}}. You can still view, edit and export everything.',
   },
   choosePlan: 'Choose a plan',
   periods: {

@@ -6,7 +6,7 @@ export const search = {
   showGrid: 'Show as a photo grid',
   showList: 'Show as a list',
   stillLoading: 'still loading',
-  incomplete: 'Part of your history isn’t on this phone yet. Connect to search all of it.',
+  incomplete: 'Some expenses aren’t on this phone yet. Connect to search them all.',
   filters: {
     any: 'All',
     period: 'Period',

@@ -24,6 +24,7 @@ export const common: Translation<typeof english> = {
     view: '보기',
   },
   loading: '불러오는 중',
+  offlineTitle: '오프라인 상태예요',
   errorTitle: '문제가 생겼어요',
   fixed: '고정',
   variable: '변동',
