@@ -5,7 +5,7 @@ import { useDayCovers } from './useDayCovers';
 import { useMonthExpenses } from './useMonthExpenses';
 
 export function useCalendarMonth(
-  { id, currency }: Ledger,
+  { id, currency }: Pick<Ledger, 'id' | 'currency'>,
   month: string,
 ): ReturnType<typeof useMonthExpenses> & { calendar: CalendarMonth } {
   const result = useMonthExpenses(id, month);

@@ -1,10 +1,10 @@
 import { addMonthsToMonth, getMonthOfDate } from '@daytile/domain/dates';
 import { dateSchema, monthSchema } from '@daytile/domain/fields';
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useToday } from './useToday';
 
-interface SavedExpense {
+export interface SavedExpense {
   id: string;
   date: string;
 }
@@ -26,7 +26,10 @@ export function useHomeMonth(): HomeMonth {
   const [choice, setChoice] = useState<{ month: string | null; savedId?: string }>({ month: null });
 
   const date = dateSchema.safeParse(savedDate).data;
-  const savedExpense = savedId && date && savedId !== choice.savedId ? { id: savedId, date } : null;
+  const savedExpense = useMemo(
+    () => (savedId && date && savedId !== choice.savedId ? { id: savedId, date } : null),
+    [savedId, date, choice.savedId],
+  );
   const month = savedExpense ? getMonthOfDate(savedExpense.date) : (choice.month ?? currentMonth);
 
   function canStep(step: number): boolean {

@@ -1,4 +1,10 @@
-import { canFitCard, CELL_GAP, fitCellHeight, WEEKDAY_ROW_HEIGHT } from './calendar-layout';
+import {
+  canFitCard,
+  CELL_GAP,
+  fitCellHeight,
+  layOutMonth,
+  WEEKDAY_ROW_HEIGHT,
+} from './calendar-layout';
 
 const CARD_HEIGHT = 78;
 
@@ -22,4 +28,14 @@ test('keeps the card beside five weeks on a regular phone', () => {
 
 test('drops the card for six weeks in the same area', () => {
   expect(canFitCard({ width: 370, height: 490 }, 6, CARD_HEIGHT)).toBe(false);
+});
+
+test('gives the height of the card to the cells when no card is to be shown', () => {
+  const area = { width: 370, height: 490 };
+
+  const withCard = layOutMonth('2026-01', area, CARD_HEIGHT);
+  const withoutCard = layOutMonth('2026-01', area, null);
+
+  expect([withCard.hasCard, withoutCard.hasCard]).toEqual([true, false]);
+  expect(withoutCard.cellHeight).toBeGreaterThan(withCard.cellHeight);
 });

@@ -1,3 +1,5 @@
+import { countWeeksInMonth } from './calendar';
+
 const DAYS_PER_WEEK = 7;
 export const CELL_GAP = 3;
 export const WEEKDAY_ROW_HEIGHT = 26;
@@ -24,4 +26,16 @@ export function fitCellHeight(area: Size, weekCount: number): number {
 export function canFitCard(area: Size, weekCount: number, cardHeight: number): boolean {
   const cellHeight = fitCellHeight({ ...area, height: area.height - cardHeight }, weekCount);
   return cellHeight >= (area.width / DAYS_PER_WEEK - CELL_GAP) * MIN_ASPECT_RATIO_WITH_CARD;
+}
+
+/** `cardHeight` is null when no card is to be shown below the grid. */
+export function layOutMonth(
+  month: string,
+  area: Size,
+  cardHeight: number | null,
+): { cellHeight: number; hasCard: boolean } {
+  const weekCount = countWeeksInMonth(month);
+  const hasCard = cardHeight !== null && canFitCard(area, weekCount, cardHeight);
+  const gridArea = hasCard ? { ...area, height: area.height - cardHeight } : area;
+  return { cellHeight: fitCellHeight(gridArea, weekCount), hasCard };
 }

@@ -61,6 +61,24 @@ test('Today returns to the current month', async ({ page, createUser, signIn }) 
   await expect(page.getByRole('heading', { name: getMonthTitle(0) })).toBeVisible();
 });
 
+test('a preloaded month stays hidden until the user moves to it', async ({
+  page,
+  createUser,
+  signIn,
+}) => {
+  const user = await createUser();
+  await createExpense(user, { date: `${getMonth(-1)}-15` });
+  await signIn(page, user);
+  const tile = page.getByTestId(`day-${getMonth(-1)}-15`);
+  await expect(tile).toHaveAttribute('aria-label', /1 expense, ₩4,500$/);
+  await expect(tile).toBeHidden();
+
+  await page.getByRole('button', { name: 'Previous month' }).click();
+
+  await expect(tile).toBeVisible();
+  await expect(page.getByTestId(`day-${getMonth(0)}-15`)).toBeHidden();
+});
+
 test('after Save the calendar shows the month of the expense', async ({
   page,
   createUser,

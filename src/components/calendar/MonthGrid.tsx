@@ -1,4 +1,4 @@
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { createContext, memo, use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 import { AppText } from '@/components/ui/AppText';
@@ -44,19 +44,24 @@ function WeekdayRow(): ReactElement | null {
   );
 }
 
+const MonthCalendar = memo(function MonthCalendar({ month }: { month: string }): ReactElement {
+  return (
+    <Calendar
+      current={`${month}-01`}
+      firstDay={MONDAY}
+      hideExtraDays
+      customHeader={WeekdayRow}
+      dayComponent={GridDay}
+      theme={CALENDAR_THEME}
+      style={styles.calendar}
+    />
+  );
+});
+
 export function MonthGrid(props: MonthGridProps): ReactElement {
   return (
     <GridContext value={props}>
-      <Calendar
-        key={props.month}
-        current={`${props.month}-01`}
-        firstDay={MONDAY}
-        hideExtraDays
-        customHeader={WeekdayRow}
-        dayComponent={GridDay}
-        theme={CALENDAR_THEME}
-        style={styles.calendar}
-      />
+      <MonthCalendar key={props.month} month={props.month} />
     </GridContext>
   );
 }

@@ -2,7 +2,7 @@ import { XStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import Share from 'lucide-react-native/icons/share';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LedgerSwitcher } from '@/components/ledgers/LedgerSwitcher';
 import { IconButton } from '@/components/ui/IconButton';
@@ -11,7 +11,7 @@ export interface HomeHeaderProps {
   month: string;
 }
 
-export function HomeHeader({ month }: HomeHeaderProps): ReactElement {
+export const HomeHeader = memo(function HomeHeader({ month }: HomeHeaderProps): ReactElement {
   const { t } = useTranslation('home');
 
   return (
@@ -27,4 +27,4 @@ export function HomeHeader({ month }: HomeHeaderProps): ReactElement {
       />
     </XStack>
   );
-}
+});

@@ -2,26 +2,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BudgetBar } from '@/components/budget/BudgetBar';
-import { MonthGrid } from '@/components/calendar/MonthGrid';
 import { ExpenseCard } from '@/components/expenses/ExpenseCard';
 import { AppText } from '@/components/ui/AppText';
 import { InlineMessage } from '@/components/ui/InlineMessage';
 import { PeriodPager } from '@/components/ui/PeriodPager';
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
-import { ADD_BUTTON_OVERLAP, PAGE_MARGIN, RADII } from '@/constants/theme';
+import { ADD_BUTTON_OVERLAP, PAGE_MARGIN } from '@/constants/theme';
 import { useActiveLedger } from '@/hooks/useActiveLedger';
 import { useCalendarMonth } from '@/hooks/useCalendarMonth';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useHomeMonth } from '@/hooks/useHomeMonth';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
-import { usePreloadAdjacentMonths } from '@/hooks/usePreloadAdjacentMonths';
-import { useToday } from '@/hooks/useToday';
-import { countWeeksInMonth, findLatestExpense } from '@/utils/calendar';
-import { canFitCard, fitCellHeight } from '@/utils/calendar-layout';
-import { DayCell } from './DayCell';
+import { findLatestExpense } from '@/utils/calendar';
+import { layOutMonth } from '@/utils/calendar-layout';
 import { FirstExpenseHint } from './FirstExpenseHint';
 import { HomeHeader } from './HomeHeader';
+import { MonthPages } from './MonthPages';
 import { MonthSummary } from './MonthSummary';
 import { useHomeAlert } from './useHomeAlert';
 
@@ -33,35 +29,19 @@ export function HomeScreen(): ReactElement {
   const { t } = useTranslation('home');
   const { formatDate } = useDateFormatter();
   const { fontScale } = useWindowDimensions();
-  const today = useToday();
   const ledger = useActiveLedger();
   const homeMonth = useHomeMonth();
-  const { month, savedExpense } = homeMonth;
+  const { month } = homeMonth;
   const { status, expenses, calendar, retry } = useCalendarMonth(ledger, month);
   const alert = useHomeAlert(status === 'error', retry);
   const [viewport, measureArea] = useMeasuredSize();
-  usePreloadAdjacentMonths(ledger.id, month);
 
   const area = viewport && { ...viewport, width: viewport.width - 2 * GRID_MARGIN };
-  const weekCount = countWeeksInMonth(month);
   const isEmpty = status === 'ready' && expenses.length === 0;
   const hasHint = isEmpty && !ledger.hasExpenses && alert === null;
   const latestExpense = findLatestExpense(expenses);
-  const cardHeight = CARD_HEIGHT * Math.max(fontScale, 1);
-  const hasCard = !hasHint && !alert && area !== null && canFitCard(area, weekCount, cardHeight);
-
-  function renderDay(date: string): ReactElement {
-    if (status === 'loading') return <Skeleton height="100%" radius={RADII.cell} />;
-    return (
-      <DayCell
-        date={date}
-        day={calendar.daysByDate.get(date)}
-        today={today}
-        currency={ledger.currency}
-        savedExpenseId={savedExpense?.date === date ? savedExpense.id : null}
-      />
-    );
-  }
+  const cardHeight = hasHint || alert ? null : CARD_HEIGHT * Math.max(fontScale, 1);
+  const hasCard = area !== null && layOutMonth(month, area, cardHeight).hasCard;
 
   return (
     <Screen isTab isScrollable={false} header={<HomeHeader month={month} />}>
@@ -88,13 +68,11 @@ export function HomeScreen(): ReactElement {
       >
         {area && (
           <PeriodPager periodKey={month} onStep={homeMonth.stepMonth}>
-            <MonthGrid
-              month={month}
-              cellHeight={fitCellHeight(
-                { ...area, height: area.height - (hasCard ? cardHeight : 0) },
-                weekCount,
-              )}
-              renderDay={renderDay}
+            <MonthPages
+              key={ledger.id}
+              ledger={ledger}
+              homeMonth={homeMonth}
+              getCellHeight={(pageMonth) => layOutMonth(pageMonth, area, cardHeight).cellHeight}
             />
           </PeriodPager>
         )}
