@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 export interface DiscardGuard {
   isConfirming: boolean;
@@ -22,6 +22,10 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
     else setBlockedAction(action);
   });
 
+  const release = useCallback(() => {
+    isReleasedRef.current = true;
+  }, []);
+
   return {
     isConfirming: blockedAction !== null,
     keepEditing: () => setBlockedAction(null),
@@ -29,8 +33,6 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
       setBlockedAction(null);
       if (blockedAction) navigation.dispatch(blockedAction);
     },
-    release() {
-      isReleasedRef.current = true;
-    },
+    release,
   };
 }

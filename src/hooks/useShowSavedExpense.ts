@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useCallback } from 'react';
 import type { Expense } from '@/api/types';
 import { useAccount } from './useAccount';
 
@@ -8,8 +9,11 @@ export function useShowSavedExpense(): (
 ) => void {
   const { ledgers } = useAccount();
 
-  return ({ id, ledgerId, date }) => {
-    ledgers.setActiveLedger(ledgerId);
-    router.dismissTo({ pathname: '/', params: { savedId: id, savedDate: date } });
-  };
+  return useCallback(
+    ({ id, ledgerId, date }) => {
+      ledgers.setActiveLedger(ledgerId);
+      router.dismissTo({ pathname: '/', params: { savedId: id, savedDate: date } });
+    },
+    [ledgers],
+  );
 }

@@ -1,22 +1,19 @@
 import { XStack, YStack } from '@tamagui/stacks';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Expense } from '@/api/types';
 import { LedgerPicker } from '@/components/ledgers/LedgerPicker';
 import { CategoryGrid } from '@/components/pickers/CategoryGrid';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useHandedOffMedia } from '@/hooks/useEntryHandoff';
 import { useEntryLayout } from '@/hooks/useEntryLayout';
 import { useEntryModel } from '@/hooks/useEntryModel';
-import { useEntrySave } from '@/hooks/useEntrySave';
 import { useLedgers } from '@/hooks/useLedgers';
 import { useProfile } from '@/hooks/useProfile';
 import type { ExpenseFields } from '@/stores/account';
 import type { EntryFormStore } from '@/stores/entryFormStore';
 
-import { EntryPanel } from './EntryPanel';
-import { EntryStatus } from './EntryStatus';
+import { EntryBody } from './EntryBody';
 import { EntrySummary } from './EntrySummary';
 import { MediaPreview } from './MediaPreview';
 
@@ -32,7 +29,7 @@ export interface EntryFormProps {
 }
 
 /** Laid out from the bottom: only the preview resizes, so keys and categories never move. */
-export function EntryForm({
+export const EntryForm = memo(function EntryForm({
   store,
   original,
   headerAction,
@@ -45,11 +42,8 @@ export function EntryForm({
   const profile = useProfile();
   const ledgers = useLedgers();
   const model = useEntryModel(store, original);
-  const { save, isSaving, error } = useEntrySave(model, onSave);
-  const { setMedia, setLedger, updateDraft } = store.getState();
+  const { setLedger, updateDraft } = store.getState();
   const canChangeLedger = original === null || original.authorId === profile.id;
-
-  useHandedOffMedia(setMedia);
 
   function selectLedger(ledgerId: string): void {
     const ledger = ledgers.find(({ id }) => id === ledgerId);
@@ -69,29 +63,34 @@ export function EntryForm({
         }
         trailing={headerAction}
       />
-      <YStack flex={1} pointerEvents={isSaving ? 'none' : 'auto'}>
-        <YStack
-          flex={1}
-          justifyContent="center"
-          paddingHorizontal="$page"
-          marginTop={isCompact ? -4 : 0}
-        >
-          <XStack flex={1} maxHeight={isCompact ? 156 : 176} gap="$3">
-            <MediaPreview model={model} caption={previewCaption} />
-            <EntrySummary model={model} />
-          </XStack>
-        </YStack>
-        <EntryStatus model={model} error={error} />
-        <YStack paddingBottom={isCompact ? '$1' : '$2'}>
-          <CategoryGrid
-            categories={model.categories}
-            selectedId={model.category?.id ?? null}
-            rowCount={categoryRowCount}
-            onSelect={(category) => updateDraft({ category })}
-          />
-        </YStack>
-        <EntryPanel model={model} submitLabel={submitLabel} isSaving={isSaving} onSave={save} />
-      </YStack>
+      <EntryBody
+        model={model}
+        submitLabel={submitLabel}
+        onSave={onSave}
+        summary={
+          <YStack
+            flex={1}
+            justifyContent="center"
+            paddingHorizontal="$page"
+            marginTop={isCompact ? -4 : 0}
+          >
+            <XStack flex={1} maxHeight={isCompact ? 156 : 176} gap="$3">
+              <MediaPreview model={model} caption={previewCaption} />
+              <EntrySummary model={model} />
+            </XStack>
+          </YStack>
+        }
+        categoryPicker={
+          <YStack paddingBottom={isCompact ? '$1' : '$2'}>
+            <CategoryGrid
+              categories={model.categories}
+              selectedId={model.category?.id ?? null}
+              rowCount={categoryRowCount}
+              onSelect={(category) => updateDraft({ category })}
+            />
+          </YStack>
+        }
+      />
     </YStack>
   );
-}
+});

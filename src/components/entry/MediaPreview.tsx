@@ -14,6 +14,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII } from '@/constants/theme';
+import { useHandedOffMedia } from '@/hooks/useEntryHandoff';
 import type { EntryModel } from '@/hooks/useEntryModel';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { getCapturedMedia, getStoredMedia } from '@/utils/entry-draft';
@@ -43,6 +44,7 @@ function OverlayMark({ children }: { children: ReactNode }): ReactElement {
 export function MediaPreview({ model, caption }: MediaPreviewProps): ReactElement {
   const { draft, coordinates, compressionStatus } = model;
   const { t } = useTranslation('entry');
+  useHandedOffMedia(model.store.getState().setMedia);
   const colors = useThemeColors();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const capturedMedia = getCapturedMedia(draft);

@@ -1,6 +1,6 @@
 import { dateSchema } from '@daytile/domain/fields';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -23,12 +23,16 @@ export function NewEntryScreen(): ReactElement {
   }));
   const hasMedia = useStore(store, ({ draft }) => draft.media !== null);
   const guard = useDiscardGuard(useStore(store, (state) => state.hasUnsavedChanges()));
+  const { release: releaseGuard } = guard;
 
-  async function createExpense(fields: ExpenseFields): Promise<void> {
-    const expense = await expenses.createExpense(expenseId, fields);
-    guard.release();
-    showSavedExpense(expense);
-  }
+  const createExpense = useCallback(
+    async (fields: ExpenseFields) => {
+      const expense = await expenses.createExpense(expenseId, fields);
+      releaseGuard();
+      showSavedExpense(expense);
+    },
+    [expenses, expenseId, releaseGuard, showSavedExpense],
+  );
 
   return (
     <>
