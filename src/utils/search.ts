@@ -41,7 +41,7 @@ interface SearchTerm {
 
 const CURRENCY_SYMBOLS = Object.values(CURRENCIES).map(({ symbol }) => foldText(symbol));
 
-/** Every word of the query must match a text or an amount. Keep the searcher between queries. */
+/** Every word of the query must match a text or an amount. */
 export function createExpenseSearcher(
   categories: readonly Category[],
   separators: NumberSeparators,
@@ -49,19 +49,16 @@ export function createExpenseSearcher(
   const namesByCategoryId = new Map(
     categories.map((category) => [
       category.id,
-      `${getCategoryName(category, 'en')} ${getCategoryName(category, 'ko')}`,
+      foldText(`${getCategoryName(category, 'en')} ${getCategoryName(category, 'ko')}`),
     ]),
-  );
-  // Unicode normalisation is the slowest step, so it runs on first use and once per distinct text.
-  const foldTextOnce = memoize(foldText);
-  const getSearchText = memoize(({ note, placeLabel, categoryId }: Expense) =>
-    [note, placeLabel, namesByCategoryId.get(categoryId)]
-      .map((text) => foldTextOnce(text ?? ''))
-      .join(' '),
   );
 
   function matchesTerm(expense: Expense, { text, decimal }: SearchTerm): boolean {
-    if (getSearchText(expense).includes(text)) return true;
+    const hasText =
+      containsText(expense.note, text) ||
+      containsText(expense.placeLabel, text) ||
+      namesByCategoryId.get(expense.categoryId)?.includes(text);
+    if (hasText) return true;
     if (decimal === null) return false;
     return (
       matchesAmount(expense.amount, decimal) ||
@@ -86,16 +83,8 @@ export function hasActiveFilter(filters: SearchFilters): boolean {
   );
 }
 
-function memoize<Key>(computeText: (key: Key) => string): (key: Key) => string {
-  const texts = new Map<Key, string>();
-  return (key) => {
-    let text = texts.get(key);
-    if (text === undefined) {
-      text = computeText(key);
-      texts.set(key, text);
-    }
-    return text;
-  };
+function containsText(field: string | null, foldedText: string): boolean {
+  return field !== null && foldText(field).includes(foldedText);
 }
 
 function parseQuery(query: string, separators: NumberSeparators): SearchTerm[] {
