@@ -1,6 +1,6 @@
 import { addDaysToDate } from '@daytile/domain/dates';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { i18n } from '@/i18n/i18n';
 import { formatDate, isSameYear, type DateStyle } from '@/utils/format-date';
 import { useLanguage } from './useLanguage';
 
@@ -13,20 +13,19 @@ interface DateFormatter {
 }
 
 export function useDateFormatter(): DateFormatter {
-  const { t } = useTranslation();
   const language = useLanguage();
 
   return useMemo(
     () => ({
       formatDate: (date, style) => formatDate(date, style, language),
       formatRelativeDate: (date, today) => {
-        if (date === today) return t('today');
-        if (date === addDaysToDate(today, -1)) return t('yesterday');
+        if (date === today) return i18n.t('today', { lng: language });
+        if (date === addDaysToDate(today, -1)) return i18n.t('yesterday', { lng: language });
         return formatDate(date, isSameYear(date, today) ? 'dayMonthShort' : 'fullShort', language);
       },
       formatDayTitle: (date, today) =>
         formatDate(date, isSameYear(date, today) ? 'weekdayDayMonth' : 'weekdayFull', language),
     }),
-    [language, t],
+    [language],
   );
 }

@@ -1,7 +1,9 @@
-import { useTranslation } from 'react-i18next';
-import { selectLanguage, type Language } from '@/i18n/language';
+import { createContext, use } from 'react';
+import type { Language } from '@/i18n/language';
+
+/** Every tile and row reads the language, and `useTranslation` is slow to mount. */
+export const LanguageContext = createContext<Language>('en');
 
 export function useLanguage(): Language {
-  const { i18n } = useTranslation();
-  return selectLanguage([i18n.language]);
+  return use(LanguageContext);
 }

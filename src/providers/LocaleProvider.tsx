@@ -1,6 +1,7 @@
 import { useLocales } from 'expo-localization';
 import { useLayoutEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { LanguageContext } from '@/hooks/useLanguage';
 import { NumberSeparatorsContext } from '@/hooks/useMoneyFormatter';
 import { usePreferences } from '@/hooks/usePreferences';
 import { i18n } from '@/i18n/i18n';
@@ -24,7 +25,9 @@ export function LocaleProvider({ children }: PropsWithChildren): ReactElement {
 
   return (
     <I18nextProvider i18n={i18n}>
-      <NumberSeparatorsContext value={separators}>{children}</NumberSeparatorsContext>
+      <LanguageContext value={language}>
+        <NumberSeparatorsContext value={separators}>{children}</NumberSeparatorsContext>
+      </LanguageContext>
     </I18nextProvider>
   );
 }

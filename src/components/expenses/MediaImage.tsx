@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Media } from '@/api/types';
 import { useMediaSource } from '@/hooks/useMediaSource';
@@ -15,7 +15,7 @@ export interface MediaImageProps {
 const FADE_DURATION_MS = 150;
 
 /** Covers its parent, whose own content shows until the image is available. */
-export function MediaImage({
+export const MediaImage = memo(function MediaImage({
   media,
   quality = 'thumbnail',
   onSettled,
@@ -36,4 +36,4 @@ export function MediaImage({
       style={StyleSheet.absoluteFill}
     />
   );
-}
+});

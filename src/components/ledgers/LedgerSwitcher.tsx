@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from '@/components/ui/Divider';
 import { IconCircle } from '@/components/ui/IconCircle';
@@ -22,7 +22,7 @@ function renderLeadingIcon(icon: LucideIcon): ReactElement {
 }
 
 /** Changes the ledger that every tab shows. */
-export function LedgerSwitcher(): ReactElement {
+export const LedgerSwitcher = memo(function LedgerSwitcher(): ReactElement {
   const { t } = useTranslation();
   const { ledgers } = useAccount();
   const { requireAccess } = useAccess();
@@ -55,4 +55,4 @@ export function LedgerSwitcher(): ReactElement {
       )}
     />
   );
-}
+});

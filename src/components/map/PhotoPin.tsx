@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Expense } from '@/api/types';
@@ -22,7 +22,7 @@ export interface PhotoPinProps {
   onImageSettled: () => void;
 }
 
-export function PhotoPin({
+export const PhotoPin = memo(function PhotoPin({
   cover,
   expenseCount,
   isSelected,
@@ -54,7 +54,7 @@ export function PhotoPin({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { width: FRAME_SIZE, height: FRAME_SIZE, alignItems: 'center', justifyContent: 'center' },

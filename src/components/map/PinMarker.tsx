@@ -1,5 +1,5 @@
 import { useThemeName } from '@tamagui/core';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useReducer, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Expense } from '@/api/types';
@@ -39,7 +39,7 @@ export function PinMarker({
   const { formatDate } = useDateFormatter();
   const { categoryName, amount } = useExpenseLabels(cover);
   const themeName = useThemeName();
-  const [imageLoadCount, setImageLoadCount] = useState(0);
+  const [imageLoadCount, countImageLoad] = useReducer((count: number) => count + 1, 0);
   const isContentChanging = useIsContentChanging(
     [cover.updatedAt, expenseCount, isSelected, themeName, imageLoadCount].join(),
   );
@@ -60,7 +60,7 @@ export function PinMarker({
         cover={cover}
         expenseCount={expenseCount}
         isSelected={isSelected}
-        onImageSettled={() => setImageLoadCount((count) => count + 1)}
+        onImageSettled={countImageLoad}
       />
     </Marker>
   );

@@ -1,7 +1,7 @@
-import { View } from '@tamagui/core';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { RADII } from '@/constants/theme';
-import { Divider } from './Divider';
+import { useThemeColors } from '@/hooks/useThemeColors';
 
 export interface CardSegmentProps {
   isFirst: boolean;
@@ -11,20 +11,26 @@ export interface CardSegmentProps {
 
 /** One row of a card whose rows are separate items of a virtualised list. */
 export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactElement {
-  const topRadius = isFirst ? RADII.card : 0;
-  const bottomRadius = isLast ? RADII.card : 0;
+  const colors = useThemeColors();
 
   return (
     <View
-      backgroundColor="$card"
-      overflow="hidden"
-      borderTopLeftRadius={topRadius}
-      borderTopRightRadius={topRadius}
-      borderBottomLeftRadius={bottomRadius}
-      borderBottomRightRadius={bottomRadius}
+      style={[
+        { backgroundColor: colors.card },
+        styles.segment,
+        isFirst && styles.first,
+        isLast && styles.last,
+      ]}
     >
-      {!isFirst && <Divider marginHorizontal="$3.5" />}
+      {!isFirst && <View style={[styles.divider, { backgroundColor: colors.border }]} />}
       {children}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  segment: { overflow: 'hidden' },
+  first: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+  last: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
+  divider: { height: 1, marginHorizontal: 14 },
+});

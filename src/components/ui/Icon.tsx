@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { ThemeColorName } from '@/constants/theme';
 import { useThemeColors } from '@/hooks/useThemeColors';
 
@@ -10,7 +10,7 @@ export interface IconProps {
   strokeWidth?: number;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 20,
   color = 'text',
@@ -26,4 +26,4 @@ export function Icon({
       style={{ flexShrink: 0 }}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { RADII } from '@/constants/theme';
 import { useThemeColors } from '@/hooks/useThemeColors';
@@ -16,7 +16,7 @@ export interface IconCircleProps {
 
 const TINT_OPACITY = 0.14;
 
-export function IconCircle({
+export const IconCircle = memo(function IconCircle({
   icon: Glyph,
   color,
   size = 32,
@@ -41,4 +41,4 @@ export function IconCircle({
       <Glyph size={Math.round(size * 0.3 + 7)} color={isFilled ? colors.onFill : hue} />
     </View>
   );
-}
+});

@@ -22,6 +22,7 @@ export interface SwipeableRowProps {
 
 /** Larger than any screen, so a closed row leaves a swipe to the right to the back gesture. */
 const UNREACHABLE_OFFSET = 10_000;
+const ACTION_WIDTH = 80;
 
 export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactElement {
   const colors = useThemeColors();
@@ -42,32 +43,32 @@ export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactEle
       }}
       childrenContainerStyle={{ backgroundColor: colors.card }}
       renderRightActions={(_progress, _translation, row) => (
-        <View aria-hidden={!isOpen} style={styles.actions}>
-          {actions.map(({ label, icon, onPress, isDestructive }) => (
-            <Touchable
-              key={label}
-              label={label}
-              feedback="fade"
-              tabIndex={isOpen ? 0 : -1}
-              onPress={() => {
-                row.close();
-                onPress();
-              }}
-              style={[
-                styles.action,
-                { backgroundColor: isDestructive ? colors.dangerFill : colors.accentFill },
-              ]}
-            >
-              {(isDragging || isOpen) && (
-                <>
-                  <Icon icon={icon} color="onFill" />
-                  <AppText variant="micro" color="onFill" numberOfLines={1}>
-                    {label}
-                  </AppText>
-                </>
-              )}
-            </Touchable>
-          ))}
+        <View
+          aria-hidden={!isOpen}
+          style={[styles.actions, { width: actions.length * ACTION_WIDTH }]}
+        >
+          {(isDragging || isOpen) &&
+            actions.map(({ label, icon, onPress, isDestructive }) => (
+              <Touchable
+                key={label}
+                label={label}
+                feedback="fade"
+                tabIndex={isOpen ? 0 : -1}
+                onPress={() => {
+                  row.close();
+                  onPress();
+                }}
+                style={[
+                  styles.action,
+                  { backgroundColor: isDestructive ? colors.dangerFill : colors.accentFill },
+                ]}
+              >
+                <Icon icon={icon} color="onFill" />
+                <AppText variant="micro" color="onFill" numberOfLines={1}>
+                  {label}
+                </AppText>
+              </Touchable>
+            ))}
         </View>
       )}
     >
@@ -78,5 +79,5 @@ export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactEle
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row' },
-  action: { width: 80, alignItems: 'center', justifyContent: 'center', gap: 4 },
+  action: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center', gap: 4 },
 });
