@@ -8,7 +8,11 @@ import { useMoneyFormatter } from './useMoneyFormatter';
 
 interface ExpenseLabels {
   categoryName: string;
-  /** The note or place, then the author in a group. */
+  /** The note, else the place. */
+  description: string | null;
+  /** Null outside a group. */
+  authorName: string | null;
+  /** `description` and `authorName`, where present. */
   details: string[];
   /** In the ledger's currency, unless the rate is pending. */
   amount: string;
@@ -34,6 +38,8 @@ export function useExpenseLabels(expense: Expense): ExpenseLabels {
 
   return {
     categoryName: getCategoryName(category),
+    description,
+    authorName,
     details: [description, authorName].filter((detail) => detail !== null),
     amount: convertedAmount ?? paidAmount,
     originalAmount: convertedAmount === null ? null : paidAmount,

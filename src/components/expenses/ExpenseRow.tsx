@@ -17,6 +17,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useExpenseLabels } from '@/hooks/useExpenseLabels';
 import { useUploadState } from '@/hooks/useUploadState';
+import { ExpenseSubtitle } from './ExpenseSubtitle';
 import { ExpenseThumbnail } from './ExpenseThumbnail';
 
 export interface ExpenseRowProps {
@@ -81,7 +82,8 @@ export const ExpenseRow = memo(function ExpenseRow({
   trailing,
 }: ExpenseRowProps): ReactElement {
   const { t } = useTranslation();
-  const { categoryName, details, amount, originalAmount } = useExpenseLabels(expense);
+  const { categoryName, description, authorName, details, amount, originalAmount } =
+    useExpenseLabels(expense);
   const status = getExpenseStatus(expense, useUploadState(expense.media));
   const statusText = status && t(`expense.${status}`);
   const subtitle = [dateText, ...details].filter(Boolean).join(' · ');
@@ -105,9 +107,10 @@ export const ExpenseRow = memo(function ExpenseRow({
             {categoryName}
           </AppText>
           {subtitle !== '' && (
-            <AppText variant="caption" color="textMuted" numberOfLines={1}>
-              {subtitle}
-            </AppText>
+            <ExpenseSubtitle
+              text={[dateText, description].filter(Boolean).join(' · ')}
+              authorName={authorName}
+            />
           )}
         </View>
         <View style={styles.figures}>

@@ -1,6 +1,7 @@
 import { View } from '@tamagui/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { Ledger } from '@/api/types';
 import { AvatarStack } from '@/components/ui/AvatarStack';
 import { OptionSheet, type SheetOption } from '@/components/ui/OptionSheet';
@@ -17,6 +18,8 @@ export interface LedgerPickerProps {
 }
 
 export const LEDGER_AVATARS_WIDTH = 52;
+/** A narrower header has room for the ledger's name only. */
+const MIN_WINDOW_WIDTH_WITH_AVATARS = 360;
 
 export function LedgerPicker({
   ledgerId,
@@ -27,6 +30,7 @@ export function LedgerPicker({
   const { t } = useTranslation();
   const ledgers = useLedgers();
   const getLedgerName = useLedgerName();
+  const hasAvatars = useWindowDimensions().width >= MIN_WINDOW_WIDTH_WITH_AVATARS;
   const [isOpen, setIsOpen] = useState(false);
   const selectedLedger = ledgers.find(({ id }) => id === ledgerId);
 
@@ -60,7 +64,7 @@ export function LedgerPicker({
       <Pill
         text={name}
         label={t('ledger.switch', { name })}
-        leading={<AvatarStack ledger={selectedLedger} />}
+        leading={hasAvatars ? <AvatarStack ledger={selectedLedger} /> : undefined}
         hasChevron={!disabled}
         disabled={disabled}
         onPress={() => setIsOpen(true)}

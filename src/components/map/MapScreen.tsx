@@ -43,7 +43,7 @@ export function MapScreen(): ReactElement {
         <FloatingSurface>
           <LedgerSwitcher />
         </FloatingSurface>
-        <FloatingSurface>
+        <FloatingSurface flexShrink={0} maxWidth="60%">
           <MapPeriodPicker period={period} onChange={setPeriod} onChangeUnit={setUnit} />
         </FloatingSurface>
       </XStack>
