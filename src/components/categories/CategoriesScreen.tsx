@@ -19,6 +19,7 @@ import { useLedgerName } from '@/hooks/useLedgerName';
 import { CategoryRow } from './CategoryRow';
 
 const DRAG_THRESHOLD = 10;
+const DRAGGED_ROW_STYLE = { opacity: 1 };
 
 export function CategoriesScreen(): ReactElement {
   const { t } = useTranslation('categories');
@@ -68,6 +69,8 @@ export function CategoriesScreen(): ReactElement {
         )}
         onReorder={({ from, to }) => reordering.run(from, to)}
         panGesture={panGesture}
+        cellAnimations={DRAGGED_ROW_STYLE}
+        shouldUpdateActiveItem
         ListHeaderComponent={<ListTitle title={getLedgerName(ledger)} />}
         ListFooterComponent={<ListFootnote text={t('footnote')} />}
         showsVerticalScrollIndicator={false}

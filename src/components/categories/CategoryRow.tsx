@@ -3,13 +3,13 @@ import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useReorderableDrag } from 'react-native-reorderable-list';
+import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 import type { Category } from '@/api/types';
 import { CardSegment } from '@/components/ui/CardSegment';
 import { CategoryIcon } from '@/components/ui/CategoryIcon';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { MIN_TARGET_SIZE } from '@/constants/theme';
+import { MIN_TARGET_SIZE, RADII, SHADOWS } from '@/constants/theme';
 import { useCategoryName } from '@/hooks/useCategoryName';
 import { useServices } from '@/hooks/useServices';
 
@@ -25,6 +25,7 @@ export function CategoryRow({ category, isFirst, isLast, onMove }: CategoryRowPr
   const { t } = useTranslation(['categories', 'common']);
   const { haptics } = useServices();
   const dragRow = useReorderableDrag();
+  const isDragged = useIsActive();
   const getCategoryName = useCategoryName();
   const name = getCategoryName(category);
   const moveActions = [
@@ -38,32 +39,35 @@ export function CategoryRow({ category, isFirst, isLast, onMove }: CategoryRowPr
   }
 
   return (
-    <CardSegment isFirst={isFirst} isLast={isLast}>
-      <ListRow
-        title={name}
-        leading={<CategoryIcon category={category} />}
-        value={category.defaultFixed ? t('common:fixed') : undefined}
-        trailing={<View style={styles.handleSpacer} />}
-        onPress={() => router.push(`/categories/${category.id}`)}
-        onLongPress={startDrag}
-        accessibilityActions={moveActions}
-        onAccessibilityAction={({ nativeEvent }) =>
-          onMove(nativeEvent.actionName === 'moveUp' ? -1 : 1)
-        }
-      />
-      <Pressable
-        aria-hidden
-        testID={`drag-handle-${name}`}
-        onPressIn={startDrag}
-        style={styles.handle}
-      >
-        <Icon icon={GripVertical} color="textMuted" />
-      </Pressable>
-    </CardSegment>
+    <View style={isDragged && styles.dragged}>
+      <CardSegment isFirst={isFirst || isDragged} isLast={isLast || isDragged}>
+        <ListRow
+          title={name}
+          leading={<CategoryIcon category={category} />}
+          value={category.defaultFixed ? t('common:fixed') : undefined}
+          trailing={<View style={styles.handleSpacer} />}
+          onPress={() => router.push(`/categories/${category.id}`)}
+          onLongPress={startDrag}
+          accessibilityActions={moveActions}
+          onAccessibilityAction={({ nativeEvent }) =>
+            onMove(nativeEvent.actionName === 'moveUp' ? -1 : 1)
+          }
+        />
+        <Pressable
+          aria-hidden
+          testID={`drag-handle-${name}`}
+          onPressIn={startDrag}
+          style={styles.handle}
+        >
+          <Icon icon={GripVertical} color="textMuted" />
+        </Pressable>
+      </CardSegment>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  dragged: { borderRadius: RADII.card, boxShadow: SHADOWS.floating },
   handleSpacer: { width: MIN_TARGET_SIZE / 2 },
   handle: {
     position: 'absolute',

@@ -1,6 +1,6 @@
 export const categories = {
   title: 'Categories',
-  footnote: 'Drag to reorder. The first ten show on the first page when you add an expense.',
+  footnote: 'Tap to edit, or drag to change the order you see when adding an expense.',
   add: 'Add a category',
   moveUp: 'Move {{name}} up',
   moveDown: 'Move {{name}} down',

@@ -3,7 +3,7 @@ import type { categories as english } from '../en/categories';
 
 export const categories: Translation<typeof english> = {
   title: '카테고리',
-  footnote: '끌어서 순서를 바꿀 수 있어요. 앞의 10개가 지출을 기록할 때 첫 페이지에 보여요.',
+  footnote: '눌러서 수정하고, 끌어서 기록할 때 보이는 순서를 바꿀 수 있어요.',
   add: '카테고리 추가',
   moveUp: '{{name}} 위로',
   moveDown: '{{name}} 아래로',
