@@ -21,10 +21,21 @@ export function formatLocalDate(instant: Date): string {
   return lightFormat(instant, 'yyyy-MM-dd');
 }
 
+/** A formatter is slow to create and holds native memory. Zone names are case-insensitive. */
+const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
 export function getDateInTimeZone(instant: Date, timeZone: string): string {
-  const [month, day, year] = instant
-    .toLocaleDateString('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' })
-    .split('/');
+  const key = timeZone.toLowerCase();
+  const formatter =
+    formattersByTimeZone.get(key) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    });
+  formattersByTimeZone.set(key, formatter);
+  const [month, day, year] = formatter.format(instant).split('/');
   return `${year}-${month}-${day}`;
 }
 
