@@ -12,7 +12,7 @@ import { createRateLookup, loadRateLookup, type RateLookup } from '../fx/rates';
 import type { MemberLedger } from '../ledgers/lock';
 import { saveTombstones, type Tombstone } from '../ledgers/tombstones';
 import { reserveMedia } from '../media/reservation';
-import { insertExpenses, updateExpenses, type ExpenseRow } from './rows';
+import { deleteExpenses, insertExpenses, updateExpenses, type ExpenseRow } from './rows';
 import type { ExpenseChanges, ExpenseMutation } from './schemas';
 
 /** Everything that a batch needs, read once; its mutations change the last three fields. */
@@ -152,11 +152,15 @@ export async function saveBatchState(tx: Transaction, state: BatchState): Promis
   );
   const deletedIds = [...storedRows.keys()].filter((id) => !rows.has(id));
 
+  // The statements change distinct rows. All start at once, so none can follow a rollback.
+  const [insertedRowCount] = await Promise.all([
+    insertExpenses(tx, newRows),
+    updateExpenses(tx, editedRows),
+    deleteExpenses(tx, deletedIds),
+    clearTombstones(tx, movedRows),
+    saveTombstones(tx, newTombstones),
+  ]);
   // Another ledger's transaction can take one of the ids after they were read.
-  if ((await insertExpenses(tx, newRows)) < newRows.length)
+  if (insertedRowCount < newRows.length)
     throw new ApiError(503, 'unavailable', 'a concurrent request used the same expense id', 1);
-  await updateExpenses(tx, editedRows);
-  if (deletedIds.length > 0) await tx.delete(expenses).where(isAnyOf(expenses.id, deletedIds));
-  await clearTombstones(tx, movedRows);
-  await saveTombstones(tx, newTombstones);
 }

@@ -1,5 +1,5 @@
 import { and, eq } from 'drizzle-orm';
-import { defineBulkInsert, defineBulkUpdate } from '../../db/bulk';
+import { defineBulkInsert, defineBulkUpdate, isAnyOf } from '../../db/bulk';
 import type { Transaction } from '../../db/client';
 import { expenses } from '../../db/schema/expenses';
 import type { LockedLedger } from '../ledgers/lock';
@@ -11,6 +11,10 @@ export type ExpenseRow = typeof expenses.$inferSelect;
 export const insertExpenses = defineBulkInsert(expenses);
 
 export const updateExpenses = defineBulkUpdate(expenses);
+
+export async function deleteExpenses(tx: Transaction, ids: readonly string[]): Promise<void> {
+  if (ids.length > 0) await tx.delete(expenses).where(isAnyOf(expenses.id, ids));
+}
 
 export async function deleteImportedExpenses(
   tx: Transaction,

@@ -52,16 +52,17 @@ async function applyUnderLock(
   now: Date,
 ): Promise<MutationOutcome[] | undefined> {
   const ledgers = await lockMemberLedgers(tx, user.id, ledgerIds);
-  const state = await loadBatchState(tx, user, ledgers, mutations, now);
+  const [outcomeLog, state] = await Promise.all([
+    loadOutcomeLog(tx, user.id, mutations, now),
+    loadBatchState(tx, user, ledgers, mutations, now),
+  ]);
   const modifiedRows = listModifiedIds(mutations).flatMap((id) => state.storedRows.get(id) ?? []);
   if (modifiedRows.some(({ ledgerId }) => !ledgerIds.has(ledgerId))) return undefined;
 
-  const outcomeLog = await loadOutcomeLog(tx, user.id, mutations, now);
   const outcomes = mutations.map((mutation) =>
     outcomeLog.applyOnce(mutation, () => applyMutation(state, mutation)),
   );
-  await saveBatchState(tx, state);
-  await outcomeLog.save();
+  await Promise.all([saveBatchState(tx, state), outcomeLog.save()]);
   return outcomes;
 }
 
