@@ -34,7 +34,9 @@ test('an interrupted download fetches only the missing months again', async () =
   await device.restart();
   await device.sync();
 
-  const fromDates = fixture.server.listRequests('GET /expenses').map(({ query }) => query.from);
+  const fromDates = fixture.server
+    .listRequests('GET /expenses/packed')
+    .map(({ query }) => query.from);
   expect(fromDates).toEqual(['2025-01-01', '2024-01-01']);
   expect(await device.listExpenses()).toHaveLength(LARGE_MONTH_ROW_COUNT + 1);
 });

@@ -1,4 +1,5 @@
 import { getMonthOfDate, getMonthRange } from '@daytile/domain/dates';
+import { type PackedExpense, unpackExpense } from '@daytile/domain/packed-expenses';
 
 import { readData } from '@/api/client';
 import type { Expense, MonthCount } from '@/api/types';
@@ -41,7 +42,9 @@ async function fetchExpenses(
   const { to } = getMonthRange(group[0]);
   const { from } = getMonthRange(group.at(-1) ?? group[0]);
   const query = { ledgerId, from, to };
-  return (await readData(api.client.GET('/expenses', { params: { query } }))).expenses;
+  const { expenses } = await readData(api.client.GET('/expenses/packed', { params: { query } }));
+  // openapi-fetch widens the tuples of the generated type to arrays.
+  return (expenses as PackedExpense[]).map((row) => unpackExpense(ledgerId, row));
 }
 
 /**

@@ -1,3 +1,5 @@
+import { type PackedExpense, packExpense, unpackExpense } from '@daytile/domain/packed-expenses';
+
 import type { Expense } from '@/api/types';
 
 import { type JsonStorage, readList } from './json-storage';
@@ -34,6 +36,16 @@ export function listStoredMonths(storage: JsonStorage, ledgerId: string): string
   return [...new Set(months)];
 }
 
+async function readChunk(storage: JsonStorage, ledgerId: string, key: string): Promise<Expense[]> {
+  // Format version 1 stored unpacked rows.
+  const rows = await readList<PackedExpense | Expense>(storage, key);
+  return rows.map((row) => (Array.isArray(row) ? unpackExpense(ledgerId, row) : row));
+}
+
+function writeChunks(storage: JsonStorage, chunks: [string, Expense[]][]): Promise<void> {
+  return storage.writeAll(chunks.map(([key, rows]) => [key, rows.map(packExpense)]));
+}
+
 function createShard(
   storage: JsonStorage,
   chunkPrefix: string,
@@ -62,7 +74,7 @@ function createShard(
       if (addedRows.length > 0) changedChunks.set(key, [...rows, ...addedRows]);
     }
 
-    await storage.writeAll([...changedChunks]);
+    await writeChunks(storage, [...changedChunks]);
     changedChunks.forEach((rows, key) => chunks.set(key, rows));
   }
 
@@ -78,7 +90,7 @@ export async function readShard(
   const chunks = await Promise.all(
     storage
       .listKeys(chunkPrefix)
-      .map(async (key) => [key, await readList<Expense>(storage, key)] as const),
+      .map(async (key) => [key, await readChunk(storage, ledgerId, key)] as const),
   );
   return createShard(storage, chunkPrefix, new Map(chunks));
 }
@@ -100,5 +112,5 @@ export async function replaceShards(
     }
   }
   await storage.remove(oldKeys);
-  await storage.writeAll(chunks);
+  await writeChunks(storage, chunks);
 }

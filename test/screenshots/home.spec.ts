@@ -112,7 +112,7 @@ test('loading and failed download', async ({ page, context, createUser, signIn }
   const user = await createUser();
   await signIn(page, user);
   // Requests for the content of the group below get no response.
-  await page.route(/\/changes|\/expenses\?/, () => undefined);
+  await page.route(/\/changes|\/expenses\/packed/, () => undefined);
   const group = await createGroup(user);
   await switchLedger(page, group.name);
   await takeScreenshot(page, 'home-loading');

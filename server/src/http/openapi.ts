@@ -41,8 +41,9 @@ function createProblemSchema(routes: readonly Route[]): z.ZodType {
 
 function describeResponses(route: Route): Record<string, ResponseConfig> {
   const status = getSuccessStatus(route);
-  const contentEntries = route.response
-    ? [['application/json', { schema: route.response }] as const]
+  const jsonSchema = route.documentedResponse ?? route.response;
+  const contentEntries = jsonSchema
+    ? [['application/json', { schema: jsonSchema }] as const]
     : (route.rawResponseTypes ?? []).map(
         (type) => [type, { schema: z.string().meta({ format: 'binary' }) }] as const,
       );

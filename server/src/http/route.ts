@@ -54,6 +54,8 @@ export interface Route<
   /** Defaults to 200, or to 204 for a route without a response body. */
   status?: number;
   response?: Result;
+  /** The schema of a JSON response that the handler writes itself. */
+  documentedResponse?: z.ZodType;
   /** Media types of a response that the handler writes itself; empty for a redirect. */
   rawResponseTypes?: readonly string[];
   /** Validation, authentication, request-rate and server errors are added where they can occur. */

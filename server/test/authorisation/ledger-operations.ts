@@ -110,6 +110,13 @@ export const EXPENSE_OPERATIONS: Record<string, OperationRow> = {
       (actor) =>
         actor.get(`/expenses?ledgerId=${ledger.id}`),
   },
+  listPackedExpenses: {
+    policy: allowMembers(200),
+    prepare:
+      ({ ledger }) =>
+      (actor) =>
+        actor.get(`/expenses/packed?ledgerId=${ledger.id}`),
+  },
   createExpense: {
     policy: requireAccess(allowMembers(201)),
     prepare:

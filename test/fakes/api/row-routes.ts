@@ -1,5 +1,6 @@
 import { getMediaId, getMediaKeys } from '@daytile/domain/media-keys';
 import { convertAmount } from '@daytile/domain/money';
+import { packExpense } from '@daytile/domain/packed-expenses';
 import { Router } from 'express';
 import multer from 'multer';
 
@@ -49,12 +50,12 @@ function applyBatchItem(database: FakeDatabase, authorId: string, item: ExpenseB
 export function createRowRoutes(database: FakeDatabase): Router {
   const router = Router();
 
-  router.get('/expenses', ({ query }, response) => {
+  router.get('/expenses/packed', ({ query }, response) => {
     const expenses = database.getLedger(String(query.ledgerId)).listRows('expenses');
     response.json({
-      expenses: expenses.filter(
-        ({ date }) => date >= String(query.from) && date <= String(query.to),
-      ),
+      expenses: expenses
+        .filter(({ date }) => date >= String(query.from) && date <= String(query.to))
+        .map(packExpense),
     });
   });
   router.post('/expenses/batch', ({ body }: ApiRequest<'/expenses/batch', 'post'>, response) => {

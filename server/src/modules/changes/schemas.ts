@@ -17,7 +17,7 @@ export const changesQuerySchema = z.object({
     .enum(['true', 'false'])
     .optional()
     .describe(
-      'Without a usable cursor, start after the existing expenses and list their months in skippedMonths. Read those months with listExpenses before the next page.',
+      'Without a usable cursor, start after the existing expenses and list their months in skippedMonths. Read those months with listPackedExpenses before the next page.',
     ),
 });
 

@@ -1,47 +1,11 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/client';
 import { expenses } from '../../db/schema/expenses';
-import { tombstones } from '../../db/schema/ledgers';
-import { selectExpenses } from '../expenses/queries';
 import { getMemberLedgerRow } from '../ledgers/queries';
-import {
-  createStartCursor,
-  formatCursor,
-  getEndPosition,
-  parseCursor,
-  type Position,
-} from './cursor';
+import { createStartCursor, formatCursor, getEndPosition, parseCursor } from './cursor';
+import { findPageEnd, readPagedChanges } from './paged-tables';
 import type { ChangesPage, ChangesQuery, MonthCount } from './schemas';
 import { readUnpagedChanges } from './unpaged-tables';
-
-type PagedTable = typeof expenses | typeof tombstones;
-
-function isAfter(table: PagedTable, ledgerId: string, { version, id }: Position): SQL {
-  return sql`${table.ledgerId} = ${ledgerId} and (${table.version}, ${table.id}) > (${version}, ${id})`;
-}
-
-function isInRange(table: PagedTable, ledgerId: string, start: Position, end: Position): SQL {
-  return sql`${isAfter(table, ledgerId, start)} and (${table.version}, ${table.id}) <= (${end.version}, ${end.id})`;
-}
-
-/** The position of the page's last row, or undefined when the page holds all remaining rows. */
-async function findPageEnd(
-  tx: Transaction,
-  ledgerId: string,
-  start: Position,
-  limit: number,
-): Promise<Position | undefined> {
-  function selectPositions(table: PagedTable): SQL {
-    return sql`(select version, id from ${table} where ${isAfter(table, ledgerId, start)}
-      order by version, id limit ${limit + 1})`;
-  }
-  const { rows } = await tx.execute<{ version: string; id: string }>(
-    sql`${selectPositions(expenses)} union all ${selectPositions(tombstones)}
-      order by version, id offset ${limit - 1} limit 2`,
-  );
-  const [lastRow, nextRow] = rows;
-  return lastRow && nextRow && { version: Number(lastRow.version), id: lastRow.id };
-}
 
 /** Counts by date first, which the index alone answers. */
 async function countExpensesByMonth(tx: Transaction, ledgerId: string): Promise<MonthCount[]> {
@@ -67,21 +31,13 @@ async function readPage(
     readUnpagedChanges(tx, ledgerId, start.snapshotVersion),
   ]);
   const end = pageEnd ?? getEndPosition(ledger.version);
-  const [expenseRows, tombstoneRows] = await Promise.all([
-    selectExpenses(tx, isInRange(expenses, ledgerId, start, end)),
-    tx
-      .select({ entity: tombstones.entity, id: tombstones.id })
-      .from(tombstones)
-      .where(isInRange(tombstones, ledgerId, start, end)),
-  ]);
 
   return {
     cursor: formatCursor({ epoch: ledger.epoch, snapshotVersion: ledger.version, ...end }),
     version: ledger.version,
     hasMore: pageEnd !== undefined,
     isReset: Boolean(query.cursor) && cursor === undefined,
-    expenses: expenseRows,
-    tombstones: tombstoneRows,
+    ...(await readPagedChanges(tx, ledgerId, start, end)),
     ...unpagedChanges,
     skippedMonths: skipsHistory ? await countExpensesByMonth(tx, ledgerId) : undefined,
   };

@@ -1,61 +1,79 @@
-import { and, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
-import type { Executor } from '../../db/client';
+import { unpackExpense, type PackedExpense } from '@daytile/domain/packed-expenses';
+import { and, between, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { getFirstRow, type Executor } from '../../db/client';
 import { formatTimestamp } from '../../db/columns';
+import { defineQuery, type Query } from '../../db/query';
 import { expenses } from '../../db/schema/expenses';
 import { ledgers } from '../../db/schema/ledgers';
-import { media } from '../../db/schema/media';
 import { createNotFoundError } from '../ledgers/errors';
 import { isLedgerOfUser } from '../ledgers/lock';
 import { getMemberLedgerRow } from '../ledgers/queries';
-import { serializeMedia } from '../media/schemas';
 import type { Expense, ExpenseQuery } from './schemas';
 
-type MediaFields = Parameters<typeof serializeMedia>[0];
+/** PostgreSQL writes the JSON, because the driver takes longer to convert the separate columns. */
+const packedExpense = sql<PackedExpense>`json_build_array(
+  id, author_id, nullif(payer_id, author_id), category_id, amount::text, currency, fx_rate::text,
+  amount_in_ledger_currency::text, date, note, is_fixed,
+  (select json_build_array(
+    id, type, width, height, duration_sec, fingerprint, uploaded_at is not null
+  ) from media where media_id is not null and media.id = media_id),
+  lat, lng, place_label, recurring_id,
+  ${formatTimestamp(expenses.createdAt)}, ${formatTimestamp(expenses.updatedAt)})`;
 
-const SELECT_EXPENSES = sql`
-  select expenses.id, ledger_id as "ledgerId", author_id as "authorId", payer_id as "payerId",
-    category_id as "categoryId", amount, currency, fx_rate as "fxRate",
-    amount_in_ledger_currency as "amountInLedgerCurrency", date, note, is_fixed as "isFixed",
-    lat, lng, place_label as "placeLabel", recurring_id as "recurringId",
-    ${formatTimestamp(expenses.createdAt)} as "createdAt",
-    ${formatTimestamp(expenses.updatedAt)} as "updatedAt",
-    (select to_json(fields) from (
-      select id, type, width, height, duration_sec as "durationSec", fingerprint,
-        uploaded_at as "uploadedAt"
-      from ${media} where media.id = media_id
-    ) fields where media_id is not null) as media
-  from expenses`;
-
-/** Plain SQL, because Drizzle's row mapping takes longer than the query for a page of 5,000 rows. */
-export async function selectExpenses(
-  executor: Executor,
-  condition: SQL | undefined,
-): Promise<Expense[]> {
-  const { rows } = await executor.execute<Omit<Expense, 'media'> & { media: MediaFields | null }>(
-    sql`${SELECT_EXPENSES} where ${condition} order by date, created_at, id`,
+/**
+ * Resolves to the JSON text of a `PackedExpense` list, oldest first. `condition` filters the ledger
+ * of the `ledgerId` placeholder.
+ */
+export function definePackedExpensesQuery(condition: SQL): Query<string> {
+  const selectJson = defineQuery((executor) =>
+    executor
+      .select({
+        json: sql<string>`coalesce(json_agg(${packedExpense} order by date, created_at, id), '[]')::text`,
+      })
+      .from(expenses)
+      .where(and(eq(expenses.ledgerId, sql.placeholder('ledgerId')), condition)),
   );
-  return rows.map((row) => Object.assign(row, { media: row.media && serializeMedia(row.media) }));
+  return async (executor, values) => getFirstRow(await selectJson(executor, values)).json;
 }
 
+export function parsePackedExpenses(ledgerId: string, json: string): Expense[] {
+  return (JSON.parse(json) as PackedExpense[]).map((row) => unpackExpense(ledgerId, row));
+}
+
+const selectByDate = definePackedExpensesQuery(
+  between(expenses.date, sql.placeholder('from'), sql.placeholder('to')),
+);
+
+const selectVisibleExpense = defineQuery((executor) => {
+  const userLedgerIds = executor
+    .select({ id: ledgers.id })
+    .from(ledgers)
+    .where(isLedgerOfUser(sql.placeholder('userId')));
+  return executor
+    .select({ ledgerId: expenses.ledgerId, packedExpense })
+    .from(expenses)
+    .where(and(eq(expenses.id, sql.placeholder('id')), inArray(expenses.ledgerId, userLedgerIds)));
+});
+
 export async function getExpense(executor: Executor, userId: string, id: string): Promise<Expense> {
-  const isVisible = sql`${expenses.ledgerId} in (select id from ${ledgers} where ${isLedgerOfUser(userId)})`;
-  const [expense] = await selectExpenses(executor, and(eq(expenses.id, id), isVisible));
-  if (!expense) throw createNotFoundError('expense', id);
-  return expense;
+  const [row] = await selectVisibleExpense(executor, { userId, id });
+  if (!row) throw createNotFoundError('expense', id);
+  return unpackExpense(row.ledgerId, row.packedExpense);
+}
+
+export async function readPackedExpensesJson(
+  executor: Executor,
+  userId: string,
+  { ledgerId, from = '-infinity', to = 'infinity' }: ExpenseQuery,
+): Promise<string> {
+  await getMemberLedgerRow(executor, userId, ledgerId);
+  return selectByDate(executor, { ledgerId, from, to });
 }
 
 export async function listExpenses(
   executor: Executor,
   userId: string,
-  { ledgerId, from, to }: ExpenseQuery,
+  query: ExpenseQuery,
 ): Promise<Expense[]> {
-  await getMemberLedgerRow(executor, userId, ledgerId);
-  return selectExpenses(
-    executor,
-    and(
-      eq(expenses.ledgerId, ledgerId),
-      from === undefined ? undefined : gte(expenses.date, from),
-      to === undefined ? undefined : lte(expenses.date, to),
-    ),
-  );
+  return parsePackedExpenses(query.ledgerId, await readPackedExpensesJson(executor, userId, query));
 }

@@ -2,7 +2,7 @@ import { defineRoute } from '../../http/route';
 import { idempotencyHeadersSchema } from '../idempotency/schemas';
 import { idParamsSchema } from '../ledgers/fields';
 import { SUCCESS_STATUSES } from './outcomes';
-import { getExpense, listExpenses } from './queries';
+import { getExpense, listExpenses, readPackedExpensesJson } from './queries';
 import {
   batchEnvelopeSchema,
   batchInputSchema,
@@ -12,6 +12,7 @@ import {
   expenseListSchema,
   expenseQuerySchema,
   expenseSchema,
+  packedExpenseListSchema,
 } from './schemas';
 import { applyBatch, applySingleMutation } from './service';
 
@@ -38,6 +39,20 @@ export const expenseRoutes = [
     handle: async ({ dependencies, user, query }) => ({
       expenses: await listExpenses(dependencies.db, user.id, query),
     }),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/expenses/packed',
+    operationId: 'listPackedExpenses',
+    summary: "The rows of listExpenses at half the size, for a device's first download",
+    query: expenseQuerySchema,
+    rawResponseTypes: ['application/json'],
+    documentedResponse: packedExpenseListSchema,
+    errors: { 404: ['ledger_not_found'] },
+    async handle({ dependencies, user, query, response }) {
+      const json = await readPackedExpensesJson(dependencies.db, user.id, query);
+      response.set('Cache-Control', 'no-store').type('json').send(`{"expenses":${json}}`);
+    },
   }),
   defineRoute({
     method: 'post',

@@ -7,6 +7,7 @@ import {
   rateSchema,
 } from '@daytile/domain/fields';
 import { MAX_BATCH_ITEM_COUNT } from '@daytile/domain/limits';
+import { MEDIA_TYPES } from '@daytile/domain/media-keys';
 import { z } from 'zod';
 import { idempotencyKeySchema } from '../idempotency/schemas';
 import { deviceTimeSchema, idSchema, ledgerQuerySchema } from '../ledgers/fields';
@@ -37,6 +38,49 @@ export const expenseSchema = z
   .meta({ id: 'Expense' });
 
 export const expenseListSchema = z.object({ expenses: z.array(expenseSchema) });
+
+const packedMediaSchema = z
+  .tuple([
+    z.uuid(),
+    z.enum(MEDIA_TYPES),
+    z.int(),
+    z.int(),
+    z.number().nullable(),
+    z.string().nullable(),
+    z.boolean(),
+  ])
+  .describe('id, type, width, height, durationSec, fingerprint, isUploaded');
+
+const fields = expenseSchema.shape;
+
+const packedExpenseSchema = z
+  .tuple([
+    fields.id,
+    fields.authorId,
+    fields.payerId.nullable(),
+    fields.categoryId,
+    fields.amount,
+    fields.currency,
+    fields.fxRate,
+    fields.amountInLedgerCurrency,
+    fields.date,
+    fields.note,
+    fields.isFixed,
+    z.union([packedMediaSchema, z.null()]),
+    fields.lat,
+    fields.lng,
+    fields.placeLabel,
+    fields.recurringId,
+    fields.createdAt,
+    fields.updatedAt,
+  ])
+  .meta({
+    id: 'PackedExpense',
+    description:
+      'The fields of Expense in order, without ledgerId. payerId is null when the author paid.',
+  });
+
+export const packedExpenseListSchema = z.object({ expenses: z.array(packedExpenseSchema) });
 
 export const expenseQuerySchema = ledgerQuerySchema.extend({
   from: dateSchema.optional(),

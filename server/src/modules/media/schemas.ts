@@ -1,7 +1,6 @@
 import { createTextSchema } from '@daytile/domain/fields';
 import { getMediaId, getMediaKeys, MEDIA_TYPES } from '@daytile/domain/media-keys';
 import { z } from 'zod';
-import type { MediaRow } from '../../db/schema/media';
 import { idSchema } from '../ledgers/fields';
 
 const MAX_SIDE_PX = 100_000;
@@ -45,25 +44,3 @@ export const uploadFieldsSchema = z.object({ id: idSchema });
 
 export type MediaInput = z.output<typeof mediaInputSchema>;
 export type MediaKeys = z.output<typeof mediaKeysSchema>;
-export type Media = z.output<typeof mediaSchema>;
-
-type SerializableMedia = Pick<
-  MediaRow,
-  'id' | 'type' | 'width' | 'height' | 'durationSec' | 'fingerprint'
-> & {
-  /** A string in a row that was read without Drizzle's mapping. */
-  uploadedAt: Date | string | null;
-};
-
-export function serializeMedia(row: SerializableMedia): Media {
-  const { id, type, width, height, durationSec, fingerprint, uploadedAt } = row;
-  return {
-    ...getMediaKeys(id, type),
-    type,
-    width,
-    height,
-    durationSec,
-    fingerprint,
-    uploadState: uploadedAt ? 'uploaded' : 'uploading',
-  };
-}
