@@ -68,7 +68,7 @@ test('acceptance check 5: the fifth unknown code locks joining for 15 minutes', 
   for (const code of ['000001', '000002', '000003', '000004', '000005'])
     await submitCode(page, code);
 
-  await expect(page.getByText(/Joining is locked for (15:00|14:\d\d)/)).toBeVisible();
+  await expect(page.getByText('Joining is locked for 15 minutes.')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Join group' })).toBeDisabled();
 });
 

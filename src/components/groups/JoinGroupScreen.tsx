@@ -13,7 +13,6 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useAccount } from '@/hooks/useAccount';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCountdown } from '@/hooks/useCountdown';
-import { formatDuration } from '@/utils/format-duration';
 import { extractInviteCode } from '@/utils/invite-code';
 import { CodeInput } from './CodeInput';
 
@@ -61,7 +60,7 @@ export function JoinGroupScreen(): ReactElement {
         <InlineMessage
           tone="warning"
           icon={Lock}
-          message={t('join.locked', { time: formatDuration(lockout.remainingSec) })}
+          message={t('join.locked', { count: Math.ceil(lockout.remainingSec / 60) })}
         />
       )}
       {joining.error ? (

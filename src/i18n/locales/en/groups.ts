@@ -24,7 +24,8 @@ export const groups = {
   join: {
     message: 'Enter the 6-digit code from the group’s owner.',
     submit: 'Join group',
-    locked: 'Too many wrong codes. Joining is locked for {{time}}.',
+    locked_one: 'Too many wrong codes. Joining is locked for {{count}} minute.',
+    locked_other: 'Too many wrong codes. Joining is locked for {{count}} minutes.',
     offline: 'Joining a group needs a connection.',
   },
   invite: {

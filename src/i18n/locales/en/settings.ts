@@ -69,7 +69,7 @@ export const settings = {
     confirm: 'Delete for good',
   },
   crash: {
-    message: 'Daytile ran into a problem. Everything you saved is safe.',
+    message: 'This screen couldn’t be shown. Everything you saved is safe.',
     action: 'Back to the start',
   },
 } as const;

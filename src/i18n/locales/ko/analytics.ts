@@ -12,7 +12,7 @@ export const analytics: Translation<typeof english> = {
     more: '{{baseline}}보다 {{percent}}% 더 썼어요',
     same: '{{baseline}}만큼 썼어요',
     inProgress: { week: '지난주 이맘때', month: '지난달 이맘때', year: '작년 이맘때' },
-    finished: { week: '전주', month: '전달', year: '전년' },
+    finished: { week: '이전 주', month: '이전 달', year: '이전 해' },
   },
   chart: {
     label: '지출 그래프, {{average}}',

@@ -17,7 +17,7 @@ export const budget: Translation<typeof english> = {
   change: '월 예산 바꾸기',
   remove: '예산 없애기',
   categories: '카테고리별 예산',
-  optional: '선택',
+  optional: '선택 사항',
   notSet: '설정 안 함',
   categoryBudget: '{{name}} 예산',
   overallocated: '카테고리 예산의 합계가 월 예산보다 {{amount}} 많아요.',

@@ -3,10 +3,10 @@ import type { categories as english } from '../en/categories';
 
 export const categories: Translation<typeof english> = {
   title: '카테고리',
-  footnote: '눌러서 수정하고, 끌어서 기록할 때 보이는 순서를 바꿀 수 있어요.',
+  footnote: '누르면 수정하고, 끌면 순서를 바꿀 수 있어요. 지출을 기록할 때 이 순서로 보여요.',
   add: '카테고리 추가',
-  moveUp: '{{name}} 위로',
-  moveDown: '{{name}} 아래로',
+  moveUp: '{{name}} 위로 이동',
+  moveDown: '{{name}} 아래로 이동',
   newTitle: '새 카테고리',
   editTitle: '카테고리 수정',
   name: '이름',

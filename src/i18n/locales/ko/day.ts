@@ -2,7 +2,7 @@ import type { Translation } from '../../translation';
 import type { day as english } from '../en/day';
 
 export const day: Translation<typeof english> = {
-  addExpense: '이날에 추가',
+  addExpense: '이날 지출 추가',
   cover: '대표 사진',
   coverAction: '대표',
   setAsCover: '대표 사진으로 설정',

@@ -26,7 +26,8 @@ export const groups: Translation<typeof english> = {
   join: {
     message: '그룹장에게 받은 6자리 코드를 입력해 주세요.',
     submit: '참여하기',
-    locked: '코드를 여러 번 틀렸어요. {{time}} 뒤에 다시 시도해 주세요.',
+    locked_one: '코드를 여러 번 틀렸어요. {{count}}분 뒤에 다시 시도해 주세요.',
+    locked_other: '코드를 여러 번 틀렸어요. {{count}}분 뒤에 다시 시도해 주세요.',
     offline: '그룹에 참여하려면 인터넷 연결이 필요해요.',
   },
   invite: {
@@ -89,9 +90,9 @@ export const groups: Translation<typeof english> = {
   delete: {
     action: '그룹 삭제',
     title: '‘{{name}}’ 그룹을 삭제할까요?',
-    message: '{{expenses}}과 사진이 멤버({{names}}) 모두에게서 지워져요. 되돌릴 수 없어요.',
+    message: '{{expenses}}과 사진이 지워져 멤버({{names}}) 누구도 볼 수 없어요. 되돌릴 수 없어요.',
     allExpenses: '모든 지출',
     transferInstead: '대신 그룹장 넘기기',
-    confirm: '모두에게서 삭제',
+    confirm: '그룹 영구 삭제',
   },
 };

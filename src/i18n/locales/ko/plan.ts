@@ -20,7 +20,7 @@ export const plan: Translation<typeof english> = {
   choosePlan: '이용권 고르기',
   periods: {
     monthly: '매월',
-    lifetime: '한 번만',
+    lifetime: '1회 결제',
   },
   discount: '{{percent}}% 할인',
   buy: {

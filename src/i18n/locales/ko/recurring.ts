@@ -9,7 +9,7 @@ export const recurring: Translation<typeof english> = {
   activeCount_other: '{{count}}건 진행 중',
   sections: { active: '예정', paused: '일시 정지', ended: '종료' },
   intervals: { weekly: '매주', monthly: '매월', yearly: '매년' },
-  nextDue: '다음 {{date}}',
+  nextDue: '{{date}} 예정',
   empty: {
     title: '월세는 알아서 기록돼요',
     message: '월세, 구독료, 정기권을 한 번만 등록하면 결제일마다 자동으로 기록돼요.',

@@ -10,10 +10,10 @@ export const settings: Translation<typeof english> = {
     currency: '기본 통화',
     currencyFootnote: '기본 통화는 새로 만드는 그룹과, 아직 지출이 없는 개인 가계부에 적용돼요.',
     signedInWith: {
-      email: '이메일로 로그인',
-      kakao: '카카오로 로그인',
-      google: 'Google로 로그인',
-      apple: 'Apple로 로그인',
+      email: '이메일 계정',
+      kakao: '카카오 계정',
+      google: 'Google 계정',
+      apple: 'Apple 계정',
     },
   },
   appearance: {
@@ -71,7 +71,7 @@ export const settings: Translation<typeof english> = {
     confirm: '영구 삭제',
   },
   crash: {
-    message: 'Daytile에 문제가 생겼어요. 저장한 기록은 안전해요.',
+    message: '화면을 표시하지 못했어요.\n저장한 기록은 안전해요.',
     action: '처음으로 돌아가기',
   },
 };
