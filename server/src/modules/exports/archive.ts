@@ -36,7 +36,8 @@ export async function createArchive(files: ArchiveFiles, logger: Logger): Promis
   }
   // Uncompressed entries of known size give the total before any file is read.
   const byteCount = await new Promise<number>((resolve) => {
-    archive.end(undefined, resolve as () => void);
+    // Unless ZIP64 is forced, yazl predicts 76 bytes too many once the directory passes 64 KB.
+    archive.end({ forceZip64Format: true, comment: '' }, resolve as () => void);
   });
   return { stream: output, byteCount };
 }
