@@ -1,3 +1,4 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
@@ -12,6 +13,9 @@ export interface ReadingStepProps {
   flow: ImportFlow;
 }
 
+/** Fixed, so that the card keeps its size between steps; fits a 320-point screen. */
+const PROGRESS_WIDTH = 256;
+
 export function ReadingStep({ header, fileName, flow }: ReadingStepProps): ReactElement {
   const { t } = useTranslation(['importExport', 'common']);
   const { reading, options } = flow;
@@ -24,7 +28,9 @@ export function ReadingStep({ header, fileName, flow }: ReadingStepProps): React
           title={t('import.reading')}
           message={`${fileName}\n${t('import.readingHint')}`}
         >
-          <ImportProgress progress={flow.progress} processingLabel={t('import.checking')} />
+          <YStack width={PROGRESS_WIDTH}>
+            <ImportProgress progress={flow.progress} processingLabel={t('import.checking')} />
+          </YStack>
         </EmptyState>
       ) : (
         <EmptyState
