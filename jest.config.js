@@ -19,6 +19,7 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   'kdbush',
   'uuid',
   'mediabunny',
+  '@svta',
 ];
 
 function createProject(platform, roots) {

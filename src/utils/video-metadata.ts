@@ -1,10 +1,17 @@
+import {
+  isContainer,
+  type IsoBoxReadView,
+  type ParsedIsoBox,
+  readIsoBoxes,
+  readMvhd,
+} from '@svta/cml-iso-bmff';
 import { lightFormat } from 'date-fns/lightFormat';
 
 import type { FileReader } from '@/services/files';
 import type { Coordinates } from '@/services/location';
 
 import { type CaptureMetadata, createCoordinates, parseLocalTime } from './capture-metadata';
-import { findBox, listBoxes, type Mp4Box, readText, readUint64, readView } from './mp4-boxes';
+import { readMovieBox } from './movie-box';
 
 export interface VideoMetadata extends CaptureMetadata {
   durationSec: number | null;
@@ -12,80 +19,83 @@ export interface VideoMetadata extends CaptureMetadata {
 
 const NO_METADATA: VideoMetadata = { capturedAt: null, coordinates: null, durationSec: null };
 const MP4_EPOCH_MS = Date.UTC(1904, 0, 1);
-const CREATION_DATE_KEY = 'com.apple.quicktime.creationdate';
-const LOCATION_KEY = 'com.apple.quicktime.location.ISO6709';
 /** Decimal degrees in ISO 6709, as in `+37.5665+126.9780+038.000/`. */
 const LOCATION_PATTERN = /([+-]\d+(?:\.\d+)?)([+-]\d+(?:\.\d+)?)/;
 
-function parseCoordinates(text: string | null): Coordinates | null {
-  const match = LOCATION_PATTERN.exec(text ?? '');
+function findPayload(boxes: ParsedIsoBox[], type: string): IsoBoxReadView | undefined {
+  return boxes.find((box) => box.type === type)?.view;
+}
+
+function listChildren(boxes: ParsedIsoBox[], type: 'moov' | 'udta'): ParsedIsoBox[] {
+  const parent = boxes.find((box) => box.type === type);
+  return parent && isContainer(parent) ? (parent.boxes as ParsedIsoBox[]) : [];
+}
+
+function readText(view: IsoBoxReadView | undefined): string | undefined {
+  return view?.readString(view.bytesRemaining);
+}
+
+/** In an MP4, 4 zero bytes of version and flags precede the children of `meta`; in QuickTime none do. */
+function listMetadataBoxes(movieBoxes: ParsedIsoBox[]): ParsedIsoBox[] {
+  const view = findPayload([...movieBoxes, ...listChildren(movieBoxes, 'udta')], 'meta');
+  if (!view) return [];
+  const bytes = view.readData(view.bytesRemaining);
+  const hasVersion = bytes.subarray(0, 4).every((byte) => byte === 0);
+  return readIsoBoxes(bytes.subarray(hasVersion ? 4 : 0));
+}
+
+/** iOS lists the names in `keys`; the type of each box in `ilst` is the 1-based index of its name. */
+function readKeyedTags(metadataBoxes: ParsedIsoBox[]): Map<string | undefined, string | undefined> {
+  const keys = findPayload(metadataBoxes, 'keys');
+  const items = [...(findPayload(metadataBoxes, 'ilst') ?? [])];
+  // A version, flags and a count precede the names; a type and a locale precede each value.
+  keys?.jump(8);
+  return new Map(
+    [...(keys ?? [])].map(({ view }, index) => {
+      const item = findPayload(items, String.fromCharCode(0, 0, 0, index + 1));
+      const data = findPayload([...(item ?? [])], 'data');
+      data?.jump(8);
+      return [readText(view), readText(data)];
+    }),
+  );
+}
+
+function parseCoordinates(text = ''): Coordinates | null {
+  const match = LOCATION_PATTERN.exec(text);
   return match && createCoordinates(Number(match[1]), Number(match[2]));
 }
 
-/** The `mvhd` box. Its time is a UTC instant, which is read in the phone's time zone. */
-function parseMovieHeader(view: DataView): Omit<VideoMetadata, 'coordinates'> {
-  const has64BitFields = view.getUint8(0) === 1;
-  const [creationSec, timescale, duration] = has64BitFields
-    ? [readUint64(view, 4), view.getUint32(20), readUint64(view, 24)]
-    : [view.getUint32(4), view.getUint32(12), view.getUint32(16)];
-  const localTime = lightFormat(MP4_EPOCH_MS + creationSec * 1000, "yyyy-MM-dd'T'HH:mm:ss");
+/** Android stores only this UTC instant, which is read in the phone's time zone; 0 is unset. */
+function formatCreationTime(creationTimeSec: number): string | null {
+  if (creationTimeSec === 0) return null;
+  return lightFormat(MP4_EPOCH_MS + creationTimeSec * 1000, "yyyy-MM-dd'T'HH:mm:ss");
+}
+
+function parseMovieBox(bytes: Uint8Array): VideoMetadata {
+  const boxes = listChildren(readIsoBoxes(bytes), 'moov');
+  const header = findPayload(boxes, 'mvhd');
+  if (!header) return NO_METADATA;
+  const { creationTime, duration, timescale } = readMvhd(header);
+  const tags = readKeyedTags(listMetadataBoxes(boxes));
+  const androidLocation = readText(findPayload(listChildren(boxes, 'udta'), '©xyz'));
   return {
-    capturedAt: creationSec > 0 ? parseLocalTime(localTime) : null,
+    capturedAt: parseLocalTime(
+      tags.get('com.apple.quicktime.creationdate') ?? formatCreationTime(creationTime),
+    ),
+    coordinates: parseCoordinates(
+      tags.get('com.apple.quicktime.location.ISO6709') ?? androidLocation,
+    ),
     // The header of a fragmented file has a duration of 0.
     durationSec: duration > 0 && timescale > 0 ? duration / timescale : null,
   };
 }
 
-/** QuickTime writes `meta` into `moov`; MP4 writes it into `udta`, with 4 bytes of version and flags. */
-async function findMetadataBox(file: FileReader, movie: Mp4Box): Promise<Mp4Box | undefined> {
-  const box =
-    (await findBox(file, movie, 'meta')) ??
-    (await findBox(file, await findBox(file, movie, 'udta'), 'meta'));
-  const hasVersion = box && (await readView(file, box.start, box.start + 4)).getUint32(0) === 0;
-  return hasVersion ? { ...box, start: box.start + 4 } : box;
-}
-
-/** iOS lists names in `keys`. The type of a value's box in `ilst` is its name's 1-based index. */
-async function readKeyedValue(
-  file: FileReader,
-  metadata: Mp4Box | undefined,
-  key: string,
-): Promise<string | null> {
-  const keys = await findBox(file, metadata, 'keys');
-  if (!keys) return null;
-  // The names follow 4 bytes of version and flags and a 4-byte count.
-  const keyBoxes = await listBoxes(file, keys.start + 8, keys.end);
-  const names = await Promise.all(keyBoxes.map(({ start, end }) => readText(file, start, end)));
-  const itemType = String.fromCharCode(0, 0, 0, names.indexOf(key) + 1);
-  const item = await findBox(file, await findBox(file, metadata, 'ilst'), itemType);
-  const data = await findBox(file, item, 'data');
-  // The value follows a 4-byte type and a 4-byte locale.
-  return data ? readText(file, data.start + 8, data.end) : null;
-}
-
-async function readAndroidLocation(file: FileReader, movie: Mp4Box): Promise<string | null> {
-  const box = await findBox(file, await findBox(file, movie, 'udta'), '©xyz');
-  return box ? readText(file, box.start, box.end) : null;
-}
-
-async function readMovieMetadata(file: FileReader): Promise<VideoMetadata> {
-  const movie = await findBox(file, { start: 0, end: file.byteCount }, 'moov');
-  const headerBox = await findBox(file, movie, 'mvhd');
-  if (!movie || !headerBox) return NO_METADATA;
-  const header = parseMovieHeader(await readView(file, headerBox.start, headerBox.end));
-  const metadata = await findMetadataBox(file, movie);
-  const creationDate = await readKeyedValue(file, metadata, CREATION_DATE_KEY);
-  const location =
-    (await readKeyedValue(file, metadata, LOCATION_KEY)) ??
-    (await readAndroidLocation(file, movie));
-  return {
-    capturedAt: parseLocalTime(creationDate) ?? header.capturedAt,
-    coordinates: parseCoordinates(location),
-    durationSec: header.durationSec,
-  };
-}
-
 /** Metadata is optional: a container that cannot be parsed yields nulls. */
-export function readVideoMetadata(file: FileReader): Promise<VideoMetadata> {
-  return readMovieMetadata(file).catch(() => NO_METADATA);
+export async function readVideoMetadata(file: FileReader): Promise<VideoMetadata> {
+  try {
+    const movieBox = await readMovieBox(file);
+    return movieBox ? parseMovieBox(movieBox) : NO_METADATA;
+  } catch {
+    return NO_METADATA;
+  }
 }
