@@ -68,6 +68,12 @@ export const DayCell = memo(function DayCell({
       hitSlop={2}
       style={styles.cell}
     >
+      {/* The empty tile fills the cell until the new one has grown over it. */}
+      {savedExpenseId !== null && (
+        <View style={StyleSheet.absoluteFill}>
+          <DayTile date={date} day={undefined} emptyColor="card" />
+        </View>
+      )}
       {savedExpenseId === null ? tile : <ScaleInView key={savedExpenseId}>{tile}</ScaleInView>}
       {isToday && (
         <View style={[styles.ring, { borderColor: colors.accent }]}>
