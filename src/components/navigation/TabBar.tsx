@@ -5,7 +5,7 @@ import ChartPie from 'lucide-react-native/icons/chart-pie';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import MapIcon from 'lucide-react-native/icons/map';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -26,6 +26,44 @@ const TABS = [
 const ADD_BUTTON_SIZE = 60;
 const MAX_LABEL_SCALE = 1.2;
 
+type Tab = (typeof TABS)[number];
+
+interface TabButtonProps {
+  tab: Tab;
+  isActive: boolean;
+  onSelect: (routeName: string) => void;
+}
+
+/** The bar renders on every navigation, of which only a tab change concerns a button. */
+const TabButton = memo(function TabButton({
+  tab: { routeName, labelKey, icon },
+  isActive,
+  onSelect,
+}: TabButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const color = isActive ? 'accent' : 'textMuted';
+  return (
+    <Touchable
+      role="tab"
+      label={t(labelKey)}
+      aria-selected={isActive}
+      onPress={() => onSelect(routeName)}
+      style={styles.tab}
+    >
+      <Icon icon={icon} size={23} color={color} strokeWidth={isActive ? 2.1 : 1.8} />
+      <AppText
+        variant="micro"
+        weight={isActive ? 'semibold' : 'medium'}
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      >
+        {t(labelKey)}
+      </AppText>
+    </Touchable>
+  );
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const colors = useThemeColors();
@@ -33,35 +71,19 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { requireAccess } = useAccess();
   const activeRouteName = state.routes[state.index]?.name;
 
+  const openTab = useCallback(
+    (routeName: string) => navigation.navigate(routeName, undefined, { merge: true }),
+    [navigation],
+  );
+
   function openCapture(): void {
     haptics.play('impact');
     if (requireAccess()) router.navigate('/capture');
   }
 
-  function renderTab({ routeName, labelKey, icon }: (typeof TABS)[number]): ReactElement {
-    const isActive = routeName === activeRouteName;
-    const color = isActive ? 'accent' : 'textMuted';
-    return (
-      <Touchable
-        key={routeName}
-        role="tab"
-        label={t(labelKey)}
-        aria-selected={isActive}
-        onPress={() => navigation.navigate(routeName, undefined, { merge: true })}
-        style={styles.tab}
-      >
-        <Icon icon={icon} size={23} color={color} strokeWidth={isActive ? 2.1 : 1.8} />
-        <AppText
-          variant="micro"
-          weight={isActive ? 'semibold' : 'medium'}
-          color={color}
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_LABEL_SCALE}
-        >
-          {t(labelKey)}
-        </AppText>
-      </Touchable>
-    );
+  function renderTab(tab: Tab): ReactElement {
+    const isActive = tab.routeName === activeRouteName;
+    return <TabButton key={tab.routeName} tab={tab} isActive={isActive} onSelect={openTab} />;
   }
 
   return (

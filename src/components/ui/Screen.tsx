@@ -1,5 +1,6 @@
 import { YStack } from '@tamagui/stacks';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ADD_BUTTON_OVERLAP, PAGE_MARGIN } from '@/constants/theme';
@@ -30,12 +31,14 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = isTab ? 0 : insets.bottom;
   const contentInset = footer ? 0 : bottomInset;
+  // No tab has a text field, and keyboard tracking is slow to mount.
+  const ContentScrollView = isTab ? ScrollView : KeyboardAwareScrollView;
 
   return (
     <YStack flex={1} backgroundColor="$background" paddingTop={insets.top}>
       {header}
       {isScrollable ? (
-        <KeyboardAwareScrollView
+        <ContentScrollView
           bottomOffset={(footer ? footerHeight - bottomInset : 0) + FOCUSED_FIELD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
@@ -49,7 +52,7 @@ export function Screen({
           }}
         >
           {children}
-        </KeyboardAwareScrollView>
+        </ContentScrollView>
       ) : (
         <YStack flex={1} paddingBottom={contentInset}>
           {children}
