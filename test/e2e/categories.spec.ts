@@ -1,7 +1,9 @@
 import { expect, test } from '../support/fixtures';
-import { dragRowTo } from '../support/gestures';
+import { dragVertically } from '../support/gestures';
 import { openProfileRow, pressDialogButton } from '../support/profile';
 import { createExpense, readBody, type TestUser } from '../support/test-user';
+
+const ROW_HEIGHT = 55;
 
 async function listCategories(user: TestUser) {
   const query = { ledgerId: user.personalLedger.id };
@@ -45,11 +47,29 @@ test('dragging a category by its handle reorders the list', async ({
   await signIn(page, user);
   await openProfileRow(page, 'Categories');
 
-  await dragRowTo(page.getByTestId('drag-handle-Groceries'), page.getByTestId('drag-handle-Food'));
+  await dragVertically(page.getByTestId('drag-handle').nth(2), -3 * ROW_HEIGHT);
 
   await expect
     .poll(async () => (await listCategories(user)).slice(0, 3).map(({ name }) => name))
     .toEqual(['Groceries', 'Food', 'Café']);
+});
+
+test('a category held at the bottom edge scrolls the list', async ({
+  page,
+  createUser,
+  signIn,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await signIn(page, await createUser());
+  await openProfileRow(page, 'Categories');
+  const lastRow = page.getByRole('button', { name: 'Other', exact: true });
+  await expect(lastRow).not.toBeInViewport();
+
+  await page.getByTestId('drag-handle').first().hover();
+  await page.mouse.down();
+  await page.mouse.move(280, 450, { steps: 50 });
+
+  await expect(lastRow).toBeInViewport();
 });
 
 test('moves the expenses of a deleted category to Other', async ({ page, createUser, signIn }) => {

@@ -8,7 +8,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 export interface ListRowProps extends Pick<
   TouchableProps,
-  'onLongPress' | 'accessibilityActions' | 'onAccessibilityAction'
+  'accessibilityActions' | 'onAccessibilityAction'
 > {
   title: string;
   subtitle?: string;
