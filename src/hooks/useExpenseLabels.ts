@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Expense } from '@/api/types';
+import type { Expense, Ledger } from '@/api/types';
 import { useCategoryName } from './useCategoryName';
 import { useExpenseCategory } from './useExpenseCategory';
 import { useLedger } from './useLedger';
@@ -10,9 +10,9 @@ interface ExpenseLabels {
   categoryName: string;
   /** The note, else the place. */
   description: string | null;
-  /** Null outside a group. */
-  authorName: string | null;
-  /** `description` and `authorName`, where present. */
+  /** The author, and the payer if that is another member. Null outside a group. */
+  attribution: string | null;
+  /** `description` and `attribution`, where present. */
   details: string[];
   /** In the ledger's currency, unless the rate is pending. */
   amount: string;
@@ -28,19 +28,25 @@ export function useExpenseLabels(expense: Expense): ExpenseLabels {
   const category = useExpenseCategory(expense);
   const ledger = useLedger(expense.ledgerId);
 
+  function formatAttribution(group: Ledger): string {
+    const author = getMemberName(group, expense.authorId);
+    if (expense.payerId === expense.authorId) return author;
+    return t('expense.authorAndPayer', { author, payer: getMemberName(group, expense.payerId) });
+  }
+
   const paidAmount = formatMoney(expense.amount, expense.currency);
   const convertedAmount =
     ledger && ledger.currency !== expense.currency && expense.amountInLedgerCurrency !== null
       ? formatMoney(expense.amountInLedgerCurrency, ledger.currency)
       : null;
   const description = expense.note || expense.placeLabel || (expense.isFixed ? t('fixed') : null);
-  const authorName = ledger?.kind === 'group' ? getMemberName(ledger, expense.authorId) : null;
+  const attribution = ledger?.kind === 'group' ? formatAttribution(ledger) : null;
 
   return {
     categoryName: getCategoryName(category),
     description,
-    authorName,
-    details: [description, authorName].filter((detail) => detail !== null),
+    attribution,
+    details: [description, attribution].filter((detail) => detail !== null),
     amount: convertedAmount ?? paidAmount,
     originalAmount: convertedAmount === null ? null : paidAmount,
   };

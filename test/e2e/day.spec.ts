@@ -43,6 +43,18 @@ test('a group day lists each expense with its category, amount and author', asyn
   await expect(page.getByRole('button', { name: 'Food, ₩20,000, Joon' })).toBeVisible();
 });
 
+test('a row names the payer when it is not the author', async ({ page, createUser, signIn }) => {
+  const [owner, member] = [await createUser(), await createUser({ displayName: 'Joon' })];
+  const group = await createGroup(owner, [member]);
+  await createExpense(owner, { ledgerId: group.id, payerId: member.profile.id });
+  await signIn(page, owner);
+  await switchLedger(page, group.name);
+
+  await openToday(page);
+
+  await expect(page.getByRole('button', { name: 'Café, ₩4,500, Mina (Joon paid)' })).toBeVisible();
+});
+
 test('Set as day cover changes the photo in the calendar', async ({ page, createUser, signIn }) => {
   const user = await createUser();
   await createPhotoExpense(user, { color: 'red' });

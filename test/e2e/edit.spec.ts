@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { pressSave, saveEntry, typeAmount } from '../support/entry';
+import { pickDate, pressSave, saveEntry, typeAmount } from '../support/entry';
 import { expect, test } from '../support/fixtures';
 import { createPhotoFile, pickFromGallery } from '../support/gallery';
 import { switchLedger } from '../support/navigation';
@@ -102,6 +102,22 @@ test('an edit moves the expense to another ledger', async ({ page, signIn }) => 
 
   await expect.poll(() => listExpenses(user, group.id)).toMatchObject([{ id }]);
   expect(await listExpenses(user)).toEqual([]);
+});
+
+test('an edit names the ledger and the date that the expense moved to', async ({
+  page,
+  signIn,
+}) => {
+  const group = await createGroup(user);
+  await createExpense(user);
+  await signIn(page, user);
+  await openLatestExpense(page);
+  await switchLedger(page, group.name);
+  await pickDate(page, 'Date', '2026-03-01');
+
+  await pressSave(page);
+
+  await expect(page.getByText('Moved to Our home, 1 Mar 2026')).toBeVisible();
 });
 
 test('Delete removes the expense after the undo window', async ({ page, signIn }) => {

@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { pressSave, selectCurrency } from '../support/entry';
+import { pickDate, pressSave, selectCurrency } from '../support/entry';
 import { expect, test } from '../support/fixtures';
 import { swipeLeft } from '../support/gestures';
 import { switchLedger } from '../support/navigation';
 import { pressDialogButton } from '../support/profile';
-import { fillRuleForm, pickRuleDate, submitAmountSheet } from '../support/recurring';
+import { fillRuleForm, submitAmountSheet } from '../support/recurring';
 import { createGroup, listExpenses, readBody, type TestUser } from '../support/test-user';
 
 const HEADER_BOTTOM = 110;
@@ -88,7 +88,7 @@ test('says how many missed occurrences Save records', async ({ page, createUser,
   await openNewRule(page);
   await fillRuleForm(page, 'Rent', 'Housing', '850000');
 
-  await pickRuleDate(page, 'Starts', '2026-02-15');
+  await pickDate(page, 'Starts', '2026-02-15');
   await expect(page.getByText('3 expenses are added when you save')).toBeVisible();
   await pressSave(page);
 
@@ -107,8 +107,8 @@ test('stores every field of the form', async ({ page, createUser, signIn }) => {
   await selectCurrency(page, 'USD');
   await fillRuleForm(page, ' Yoga ', 'Health', '12.5');
   await page.getByRole('radio', { name: 'Weekly' }).click();
-  await pickRuleDate(page, 'Starts', '2026-05-04');
-  await pickRuleDate(page, 'Ends', '2026-08-31');
+  await pickDate(page, 'Starts', '2026-05-04');
+  await pickDate(page, 'Ends', '2026-08-31');
   await page.getByRole('switch', { name: 'Fixed cost' }).click();
   await page.getByRole('button', { name: /^Paid by/ }).click();
   await page.getByRole('radio', { name: 'Joon' }).click();
@@ -133,8 +133,8 @@ test('stores every field of the form', async ({ page, createUser, signIn }) => {
 test('shows an error beside each invalid field', async ({ page, createUser, signIn }) => {
   await signIn(page, await createUser());
   await openNewRule(page);
-  await pickRuleDate(page, 'Ends', '2026-05-10');
-  await pickRuleDate(page, 'Starts', '2026-06-01');
+  await pickDate(page, 'Ends', '2026-05-10');
+  await pickDate(page, 'Starts', '2026-06-01');
 
   await pressSave(page);
 

@@ -1,9 +1,9 @@
 import { addMonthsToDate } from '@daytile/domain/dates';
 
-import { pressSave } from '../support/entry';
+import { pickDate, pressSave } from '../support/entry';
 import { expect, test } from '../support/fixtures';
 import { SEED_USERS, switchLedger } from '../support/navigation';
-import { fillRuleForm, pickRuleDate } from '../support/recurring';
+import { fillRuleForm } from '../support/recurring';
 import { takeScreenshot } from '../support/screenshots';
 import { getToday } from '../support/test-user';
 
@@ -31,7 +31,7 @@ test('a rule from creation to deletion', async ({ page, createUser, signIn, t })
   await takeScreenshot(page, 'recurring-errors');
 
   await fillRuleForm(page, 'Rent', /^(Housing|주거)$/, '850000');
-  await pickRuleDate(page, t('recurring:form.startDate'), addMonthsToDate(getToday(), -3));
+  await pickDate(page, t('recurring:form.startDate'), addMonthsToDate(getToday(), -3));
   await takeScreenshot(page, 'recurring-missed-occurrences');
 
   await pressSave(page);

@@ -31,6 +31,13 @@ export async function selectCurrency(page: Page, currency: string): Promise<void
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
+export async function pickDate(page: Page, fieldName: string, date: string): Promise<void> {
+  await page.getByRole('button', { name: fieldName }).click();
+  const input = page.getByRole('dialog').getByRole('textbox', { name: fieldName });
+  await input.fill(date);
+  await input.press('Enter');
+}
+
 export async function pressSave(page: Page): Promise<void> {
   await page.getByRole('button', { name: /^(Save|저장)/ }).click();
 }

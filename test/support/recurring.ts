@@ -12,13 +12,6 @@ export async function submitAmountSheet(page: Page, keys: string): Promise<void>
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
-export async function pickRuleDate(page: Page, fieldName: string, date: string): Promise<void> {
-  await page.getByRole('button', { name: fieldName }).click();
-  const input = page.getByRole('dialog').getByRole('textbox', { name: fieldName });
-  await input.fill(date);
-  await input.press('Enter');
-}
-
 export async function fillRuleForm(
   page: Page,
   name: string,

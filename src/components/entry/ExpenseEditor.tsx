@@ -17,6 +17,7 @@ import { createEditDraft } from '@/utils/entry-draft';
 import { navigateBack } from '@/utils/navigation';
 
 import { EntryForm } from './EntryForm';
+import { useMoveToast } from './useMoveToast';
 
 export interface ExpenseEditorProps {
   /** The row as it was when the form opened; a later change by another member does not reset it. */
@@ -27,6 +28,7 @@ export function ExpenseEditor({ original }: ExpenseEditorProps): ReactElement {
   const { t } = useTranslation(['entry', 'common']);
   const { expenses } = useAccount();
   const { deleteWithUndo } = useExpenseActions();
+  const showMoveToast = useMoveToast(original);
   const categories = useCategories(original.ledgerId);
   const [store] = useState(() =>
     createEntryFormStore(createEditDraft(original, categories), original.amount),
@@ -42,6 +44,7 @@ export function ExpenseEditor({ original }: ExpenseEditorProps): ReactElement {
 
   async function updateExpense(fields: ExpenseFields): Promise<void> {
     await expenses.updateExpense(original, fields);
+    showMoveToast(fields);
     closeEditor();
   }
 

@@ -82,7 +82,7 @@ export const ExpenseRow = memo(function ExpenseRow({
   trailing,
 }: ExpenseRowProps): ReactElement {
   const { t } = useTranslation();
-  const { categoryName, description, authorName, details, amount, originalAmount } =
+  const { categoryName, description, attribution, details, amount, originalAmount } =
     useExpenseLabels(expense);
   const status = getExpenseStatus(expense, useUploadState(expense.media));
   const statusText = status && t(`expense.${status}`);
@@ -109,7 +109,7 @@ export const ExpenseRow = memo(function ExpenseRow({
           {subtitle !== '' && (
             <ExpenseSubtitle
               text={[dateText, description].filter(Boolean).join(' · ')}
-              authorName={authorName}
+              attribution={attribution}
             />
           )}
         </View>

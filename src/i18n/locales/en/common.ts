@@ -56,6 +56,8 @@ export const common = {
     retryUpload: 'Retry upload',
     ratePending: 'Rate pending',
     recurring: 'Recurring',
+    authorAndPayer: '{{author}} ({{payer}} paid)',
+    moved: 'Moved to {{destination}}',
     deleted: 'Expense deleted',
     undoExpired: 'It’s too late to undo that',
     coverChanged: 'Day cover changed',

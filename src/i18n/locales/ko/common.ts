@@ -59,6 +59,8 @@ export const common: Translation<typeof english> = {
     retryUpload: '다시 업로드',
     ratePending: '환율 대기',
     recurring: '반복 지출',
+    authorAndPayer: '{{author}} ({{payer}} 결제)',
+    moved: '지출을 옮겼어요: {{destination}}',
     deleted: '지출을 삭제했어요',
     undoExpired: '되돌릴 수 있는 시간이 지났어요',
     coverChanged: '대표 사진을 바꿨어요',
