@@ -27,7 +27,8 @@ const TINT_COLORS: Record<TintStep, { background: ThemeColorName; foreground: Th
 };
 
 const MAX_TEXT_SCALE = 1.15;
-const SCRIM_LOCATIONS = [0, 0.5, 1] as const;
+/** The scrim has its full opacity behind both texts, which must be legible on a white receipt. */
+const SCRIM_LOCATIONS = [0.14, 0.44, 0.56, 0.86] as const;
 
 /** One pixel of the month: the day's cover photo, or a block tinted by its total. */
 export function DayTile({
@@ -65,6 +66,7 @@ export function DayTile({
           <LinearGradient
             colors={[
               colors.scrim,
+              colors.scrimClear,
               colors.scrimClear,
               isTotalHidden ? colors.scrimClear : colors.scrim,
             ]}

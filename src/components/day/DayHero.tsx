@@ -26,7 +26,7 @@ export interface DayHeroProps {
 }
 
 const PHOTO_SHARE_OF_WINDOW = 0.35;
-const SCRIM_LOCATIONS = [0.3, 0.52, 0.76, 1] as const;
+const SCRIM_LOCATIONS = [0.3, 0.48, 0.7, 1] as const;
 
 function DayTotal({
   day,
