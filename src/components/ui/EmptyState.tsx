@@ -1,6 +1,7 @@
 import { YStack } from '@tamagui/stacks';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Illustration, type IllustrationSubject } from './Illustration';
@@ -16,6 +17,9 @@ export interface EmptyStateProps {
   children?: ReactNode;
 }
 
+/** In a shorter window, a card's illustration would push its text off the screen. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 640;
+
 export function EmptyState({
   illustration,
   title,
@@ -24,6 +28,9 @@ export function EmptyState({
   isCompact = false,
   children,
 }: EmptyStateProps): ReactElement {
+  const { height } = useWindowDimensions();
+  const hasIllustration = !isCompact || height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
+
   return (
     <YStack
       flexGrow={isCompact ? 0 : 1}
@@ -34,7 +41,7 @@ export function EmptyState({
       paddingTop={isCompact ? '$2' : '$6'}
       paddingBottom={isCompact ? '$2' : '$12'}
     >
-      <Illustration subject={illustration} width={isCompact ? 120 : 184} />
+      {hasIllustration && <Illustration subject={illustration} width={isCompact ? 120 : 184} />}
       <YStack gap="$1.5" maxWidth={300}>
         <AppText role="heading" variant={isCompact ? 'header' : 'subtitle'} align="center">
           {title}
