@@ -141,7 +141,7 @@ test('a refused file shows its cause', async ({ page, createUser, signIn }) => {
 
   await chooseCsvFile(page, 'Choose a file', ['Date,Amount']);
 
-  await expect(page.getByText('This file has no rows to import.')).toBeVisible();
+  await expect(page.getByText('No rows were found in this file.')).toBeVisible();
 });
 
 test('export shares a CSV file with the expenses', async ({ page, createUser, signIn }) => {

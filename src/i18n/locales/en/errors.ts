@@ -81,6 +81,7 @@ export const errors = {
     'A quotation mark in this file is never closed. Open it in a spreadsheet app and save it again.',
   import_unreadable: 'This Excel file is damaged. Save it again or export it as CSV.',
   import_not_found: 'This import has already been undone.',
-  import_empty: 'This file has no rows to import.',
+  import_empty:
+    'No rows were found in this file. If it has some, its text encoding may be the cause: save it as “CSV UTF-8” and try again.',
   import_ambiguous: 'Answer the question about this file first.',
 } as const satisfies Record<ErrorCode | 'unknown', string>;

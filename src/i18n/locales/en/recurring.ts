@@ -11,7 +11,7 @@ export const recurring = {
     title: 'Let rent record itself',
     message: 'Add rent, subscriptions or a transit pass once. Each is recorded on its due date.',
   },
-  expired: 'Adding one needs a plan. Existing ones keep recording.',
+  expired: 'New recurring expenses need a plan. Existing ones keep running.',
   seePlans: 'See plans',
   form: {
     newTitle: 'New recurring expense',

@@ -80,6 +80,7 @@ export const errors: Translation<typeof english> = {
   import_csv_syntax: '닫히지 않은 따옴표가 있어요. 스프레드시트 앱에서 열어 다시 저장해 주세요.',
   import_unreadable: '엑셀 파일이 손상됐어요. 다시 저장하거나 CSV로 내보내 주세요.',
   import_not_found: '이미 되돌린 가져오기예요.',
-  import_empty: '가져올 행이 없는 파일이에요.',
+  import_empty:
+    '파일에서 행을 찾지 못했어요. 내용이 있는 파일이라면 글자 인코딩 때문일 수 있으니 ‘CSV UTF-8’로 저장한 뒤 다시 시도해 주세요.',
   import_ambiguous: '먼저 파일에 대한 질문에 답해 주세요.',
 };
