@@ -41,7 +41,7 @@ interface SearchTerm {
 
 const CURRENCY_SYMBOLS = Object.values(CURRENCIES).map(({ symbol }) => foldText(symbol));
 
-/** Every word of the query must match a text or an amount. */
+/** Every word of the query must match a text or an amount. Keep the searcher between queries. */
 export function createExpenseSearcher(
   categories: readonly Category[],
   separators: NumberSeparators,
@@ -52,6 +52,19 @@ export function createExpenseSearcher(
       foldText(`${getCategoryName(category, 'en')} ${getCategoryName(category, 'ko')}`),
     ]),
   );
+
+  // Folding is the slowest step, so it runs on first use and once per distinct text.
+  const foldedTexts = new Map<string, string>();
+
+  function containsText(field: string | null, text: string): boolean {
+    if (field === null) return false;
+    let foldedField = foldedTexts.get(field);
+    if (foldedField === undefined) {
+      foldedField = foldText(field);
+      foldedTexts.set(field, foldedField);
+    }
+    return foldedField.includes(text);
+  }
 
   function matchesTerm(expense: Expense, { text, decimal }: SearchTerm): boolean {
     const hasText =
@@ -81,10 +94,6 @@ export function hasActiveFilter(filters: SearchFilters): boolean {
   return Object.values(filters).some((value) =>
     Array.isArray(value) ? value.length > 0 : value !== null,
   );
-}
-
-function containsText(field: string | null, foldedText: string): boolean {
-  return field !== null && foldText(field).includes(foldedText);
 }
 
 function parseQuery(query: string, separators: NumberSeparators): SearchTerm[] {
