@@ -12,7 +12,7 @@ export const day: Translation<typeof english> = {
   open: '자세히 보기',
   moreActions: '{{name}} 메뉴 더 보기',
   emptyTitle: '아직 기록이 없어요',
-  emptyMessage: '커피, 영수증, 쇼핑백 사진 한 장이면 충분해요.',
+  emptyMessage: '커피나 영수증 사진 한 장이면 돼요.',
   emptyAction: '지출 기록하기',
   loadFailedTitle: '이날의 지출을 불러오지 못했어요',
   loadFailed: '서버가 응답하지 않아요. 잠시 후 다시 시도해 주세요.',

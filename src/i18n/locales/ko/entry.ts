@@ -84,7 +84,7 @@ export const entry: Translation<typeof english> = {
     tooLong: '환율을 더 길게 입력할 수 없어요',
   },
   suggestion: { label: '자주 쓴 금액', amount: '{{amount}} 입력' },
-  accessExpired: '지출을 추가하려면 이용권이 필요해요',
+  accessExpired: '기록하려면 이용권이 필요해요',
   seePlans: '이용권 보기',
   deleteExpense: '지출 삭제',
   discard: {

@@ -24,7 +24,7 @@ export const groups: Translation<typeof english> = {
     offline: '그룹을 만들려면 인터넷 연결이 필요해요.',
   },
   join: {
-    message: '그룹장에게 받은 6자리 코드를 입력해 주세요.',
+    message: '그룹장에게 받은 코드를 입력해 주세요.',
     submit: '참여하기',
     locked_one: '코드를 여러 번 틀렸어요. {{count}}분 뒤에 다시 시도해 주세요.',
     locked_other: '코드를 여러 번 틀렸어요. {{count}}분 뒤에 다시 시도해 주세요.',
@@ -90,7 +90,7 @@ export const groups: Translation<typeof english> = {
   delete: {
     action: '그룹 삭제',
     title: '‘{{name}}’ 그룹을 삭제할까요?',
-    message: '{{expenses}}과 사진이 지워져 멤버({{names}}) 누구도 볼 수 없어요. 되돌릴 수 없어요.',
+    message: '멤버({{names}})가 함께 기록한 {{expenses}}과 사진이 모두 지워져요. 되돌릴 수 없어요.',
     allExpenses: '모든 지출',
     transferInstead: '대신 그룹장 넘기기',
     confirm: '그룹 영구 삭제',

@@ -34,10 +34,10 @@ export const settings: Translation<typeof english> = {
   reminders: {
     title: '알림',
     daily: '매일 알림',
-    dailyHint: '기록한 날에는 울리지 않아요',
+    dailyHint: '기록한 날은 건너뛰어요',
     time: '알림 시간',
     trial: '체험 종료 알림',
-    trialHint: '끝나기 하루 전에 알려 드려요',
+    trialHint: '하루 전에 알려 드려요',
     permissionMissing: 'Daytile 알림이 꺼져 있어요.',
     allow: '허용',
   },
