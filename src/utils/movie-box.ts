@@ -2,7 +2,7 @@ import { IsoBoxReadView } from '@svta/cml-iso-bmff';
 
 import type { FileReader } from '@/services/files';
 
-const MIN_HEADER_BYTES = 8;
+export const MIN_HEADER_BYTES = 8;
 const MAX_HEADER_BYTES = 16;
 /** In the 32-bit size field, it means that a 64-bit size follows the type. */
 const LARGE_SIZE_MARKER = 1;

@@ -41,3 +41,14 @@ test('returns no metadata for a file that is not an MP4', async () => {
 
   expect(metadata).toEqual({ capturedAt: null, coordinates: null, durationSec: null });
 });
+
+test('stops at a box whose 64-bit size is 0', async () => {
+  const bytes = await createVideoFile({ durationSec: 3 });
+  const boxStart = bytes.indexOf('trak') - 4;
+  bytes.writeUInt32BE(1, boxStart);
+  bytes.writeBigUInt64BE(0n, boxStart + 8);
+
+  const { durationSec } = await readVideoMetadata(createMemoryFile(bytes));
+
+  expect(durationSec).toBe(3);
+});

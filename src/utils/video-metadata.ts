@@ -1,17 +1,11 @@
-import {
-  isContainer,
-  type IsoBoxReadView,
-  type ParsedIsoBox,
-  readIsoBoxes,
-  readMvhd,
-} from '@svta/cml-iso-bmff';
+import { IsoBoxReadView, readMvhd } from '@svta/cml-iso-bmff';
 import { lightFormat } from 'date-fns/lightFormat';
 
 import type { FileReader } from '@/services/files';
 import type { Coordinates } from '@/services/location';
 
 import { type CaptureMetadata, createCoordinates, parseLocalTime } from './capture-metadata';
-import { readMovieBox } from './movie-box';
+import { MIN_HEADER_BYTES, readMovieBox } from './movie-box';
 
 export interface VideoMetadata extends CaptureMetadata {
   durationSec: number | null;
@@ -22,13 +16,21 @@ const MP4_EPOCH_MS = Date.UTC(1904, 0, 1);
 /** Decimal degrees in ISO 6709, as in `+37.5665+126.9780+038.000/`. */
 const LOCATION_PATTERN = /([+-]\d+(?:\.\d+)?)([+-]\d+(?:\.\d+)?)/;
 
-function findPayload(boxes: ParsedIsoBox[], type: string): IsoBoxReadView | undefined {
-  return boxes.find((box) => box.type === type)?.view;
+type Box = ReturnType<IsoBoxReadView['readBox']>;
+
+/** The library's own iterator never ends at a box whose 64-bit size is 0. */
+function listBoxes(view: IsoBoxReadView | undefined): Box[] {
+  const boxes: Box[] = [];
+  while (view && view.bytesRemaining >= MIN_HEADER_BYTES) {
+    const box = view.readBox();
+    if (box.largesize === 0) break;
+    boxes.push(box);
+  }
+  return boxes;
 }
 
-function listChildren(boxes: ParsedIsoBox[], type: 'moov' | 'udta'): ParsedIsoBox[] {
-  const parent = boxes.find((box) => box.type === type);
-  return parent && isContainer(parent) ? (parent.boxes as ParsedIsoBox[]) : [];
+function findPayload(boxes: Box[], type: string): IsoBoxReadView | undefined {
+  return boxes.find((box) => box.type === type)?.view;
 }
 
 function readText(view: IsoBoxReadView | undefined): string | undefined {
@@ -36,24 +38,23 @@ function readText(view: IsoBoxReadView | undefined): string | undefined {
 }
 
 /** In an MP4, 4 zero bytes of version and flags precede the children of `meta`; in QuickTime none do. */
-function listMetadataBoxes(movieBoxes: ParsedIsoBox[]): ParsedIsoBox[] {
-  const view = findPayload([...movieBoxes, ...listChildren(movieBoxes, 'udta')], 'meta');
+function listMetadataBoxes(view: IsoBoxReadView | undefined): Box[] {
   if (!view) return [];
   const bytes = view.readData(view.bytesRemaining);
   const hasVersion = bytes.subarray(0, 4).every((byte) => byte === 0);
-  return readIsoBoxes(bytes.subarray(hasVersion ? 4 : 0));
+  return listBoxes(new IsoBoxReadView(bytes.subarray(hasVersion ? 4 : 0)));
 }
 
 /** iOS lists the names in `keys`; the type of each box in `ilst` is the 1-based index of its name. */
-function readKeyedTags(metadataBoxes: ParsedIsoBox[]): Map<string | undefined, string | undefined> {
+function readKeyedTags(metadataBoxes: Box[]): Map<string | undefined, string | undefined> {
   const keys = findPayload(metadataBoxes, 'keys');
-  const items = [...(findPayload(metadataBoxes, 'ilst') ?? [])];
+  const items = listBoxes(findPayload(metadataBoxes, 'ilst'));
   // A version, flags and a count precede the names; a type and a locale precede each value.
   keys?.jump(8);
   return new Map(
-    [...(keys ?? [])].map(({ view }, index) => {
+    listBoxes(keys).map(({ view }, index) => {
       const item = findPayload(items, String.fromCharCode(0, 0, 0, index + 1));
-      const data = findPayload([...(item ?? [])], 'data');
+      const data = findPayload(listBoxes(item), 'data');
       data?.jump(8);
       return [readText(view), readText(data)];
     }),
@@ -72,12 +73,13 @@ function formatCreationTime(creationTimeSec: number): string | null {
 }
 
 function parseMovieBox(bytes: Uint8Array): VideoMetadata {
-  const boxes = listChildren(readIsoBoxes(bytes), 'moov');
+  const boxes = listBoxes(new IsoBoxReadView(bytes).readBox().view);
   const header = findPayload(boxes, 'mvhd');
   if (!header) return NO_METADATA;
   const { creationTime, duration, timescale } = readMvhd(header);
-  const tags = readKeyedTags(listMetadataBoxes(boxes));
-  const androidLocation = readText(findPayload(listChildren(boxes, 'udta'), '©xyz'));
+  const userBoxes = listBoxes(findPayload(boxes, 'udta'));
+  const tags = readKeyedTags(listMetadataBoxes(findPayload([...boxes, ...userBoxes], 'meta')));
+  const androidLocation = readText(findPayload(userBoxes, '©xyz'));
   return {
     capturedAt: parseLocalTime(
       tags.get('com.apple.quicktime.creationdate') ?? formatCreationTime(creationTime),
