@@ -1,7 +1,6 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { BatchingSocket } from './batching-socket';
 
 export type Database = NodePgDatabase;
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
@@ -28,7 +27,6 @@ export function createPool(databaseUrl: string, poolSize: number, logger: Logger
     keepAlive: true,
     // Queries that a transaction starts together share one round trip.
     pipeline: true,
-    stream: () => new BatchingSocket(),
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg-pool awaits the result
     onConnect: configureConnection,
   });
