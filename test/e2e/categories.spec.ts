@@ -1,9 +1,7 @@
 import { expect, test } from '../support/fixtures';
-import { dragVertically } from '../support/gestures';
+import { dragRowTo } from '../support/gestures';
 import { openProfileRow, pressDialogButton } from '../support/profile';
 import { createExpense, readBody, type TestUser } from '../support/test-user';
-
-const ROW_HEIGHT = 55;
 
 async function listCategories(user: TestUser) {
   const query = { ledgerId: user.personalLedger.id };
@@ -47,7 +45,7 @@ test('dragging a category by its handle reorders the list', async ({
   await signIn(page, user);
   await openProfileRow(page, 'Categories');
 
-  await dragVertically(page.getByTestId('drag-handle').nth(2), -3 * ROW_HEIGHT);
+  await dragRowTo(page.getByTestId('drag-handle-Groceries'), page.getByTestId('drag-handle-Food'));
 
   await expect
     .poll(async () => (await listCategories(user)).slice(0, 3).map(({ name }) => name))
@@ -65,7 +63,7 @@ test('a category held at the bottom edge scrolls the list', async ({
   const lastRow = page.getByRole('button', { name: 'Other', exact: true });
   await expect(lastRow).not.toBeInViewport();
 
-  await page.getByTestId('drag-handle').first().hover();
+  await page.getByTestId('drag-handle-Food').hover();
   await page.mouse.down();
   await page.mouse.move(280, 450, { steps: 50 });
 

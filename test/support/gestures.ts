@@ -1,4 +1,4 @@
-import type { Locator } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 
 const STEP_COUNT = 8;
 
@@ -33,8 +33,17 @@ export async function swipeLeft(target: Locator): Promise<void> {
   await moveFingers(target, [{ from: { x: 80, y: 0 }, to: { x: -80, y: 0 } }]);
 }
 
-export async function dragVertically(target: Locator, distance: number): Promise<void> {
-  await moveFingers(target, [{ from: { x: 0, y: 0 }, to: { x: 0, y: distance } }]);
+/** Presses `handle`, waits until its row has been lifted, and releases it over `target`. */
+export async function dragRowTo(handle: Locator, target: Locator): Promise<void> {
+  const { mouse } = handle.page();
+  await handle.hover();
+  const [handleBox, targetBox] = await Promise.all([handle.boundingBox(), target.boundingBox()]);
+  if (!handleBox || !targetBox) throw new Error('handle or target is not visible');
+
+  await mouse.down();
+  await expect.poll(() => handle.boundingBox()).not.toEqual(handleBox);
+  await mouse.move(targetBox.x + targetBox.width / 2, targetBox.y, { steps: STEP_COUNT });
+  await mouse.up();
 }
 
 export async function pinchOpen(target: Locator): Promise<void> {

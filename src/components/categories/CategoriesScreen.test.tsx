@@ -17,6 +17,8 @@ const SAFE_AREA_METRICS = {
 
 beforeEach(async () => {
   const { device } = await createSyncFixture();
+  // The list renders further rows on a timer.
+  jest.useFakeTimers();
   renderUi(
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS}>
@@ -29,6 +31,8 @@ beforeEach(async () => {
     </GestureHandlerRootView>,
   );
 });
+
+afterEach(() => jest.useRealTimers());
 
 test.each([
   ['moveUp', ['Café', 'Food', 'Groceries']],

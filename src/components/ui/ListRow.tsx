@@ -8,7 +8,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 export interface ListRowProps extends Pick<
   TouchableProps,
-  'accessibilityActions' | 'onAccessibilityAction'
+  'onLongPress' | 'accessibilityActions' | 'onAccessibilityAction'
 > {
   title: string;
   subtitle?: string;
