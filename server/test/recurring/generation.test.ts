@@ -14,7 +14,7 @@ import {
 import { TEST_START_TIME } from '../support/test-clock';
 import { setUpTestServer } from '../support/test-server';
 import { createTestUser } from '../support/test-user';
-import { fetchDates, generateThrough, runJobAt } from './occurrences';
+import { fetchDates, generateOccurrencesThrough, runJobAt } from './occurrences';
 
 const server = await setUpTestServer();
 
@@ -23,7 +23,7 @@ describe('generation', () => {
     const { owner, member, ledger } = await createGroupFixture(server);
     const rule = await createRule(member, ledger, { payerId: owner.id });
 
-    await generateThrough(member, rule, '2026-05-15');
+    await generateOccurrencesThrough(member, rule, '2026-05-15');
 
     expect(await fetchExpenses(owner, ledger)).toMatchObject([
       {
@@ -45,7 +45,7 @@ describe('generation', () => {
     const rule = await createRule(user, ledger, { startDate: '2026-01-31' });
     const monthEnds = ['2026-01-31', '2026-02-28', '2026-03-31', '2026-04-30'];
 
-    for (const date of monthEnds) await generateThrough(user, rule, date);
+    for (const date of monthEnds) await generateOccurrencesThrough(user, rule, date);
 
     expect(await fetchDates(user, ledger)).toEqual(monthEnds);
   });
@@ -55,8 +55,8 @@ describe('generation', () => {
     const rule = await createRule(user, ledger);
 
     await Promise.all([
-      generateThrough(user, rule, '2026-05-15'),
-      generateThrough(user, rule, '2026-05-15'),
+      generateOccurrencesThrough(user, rule, '2026-05-15'),
+      generateOccurrencesThrough(user, rule, '2026-05-15'),
       runJobAt(server, TEST_START_TIME),
     ]);
 
@@ -66,10 +66,10 @@ describe('generation', () => {
   test('does not restore a deleted occurrence for a stale phone', async () => {
     const { user, ledger } = await createPersonalFixture(server);
     const rule = await createRule(user, ledger);
-    await generateThrough(user, rule, '2026-05-15');
+    await generateOccurrencesThrough(user, rule, '2026-05-15');
     await user.delete(`/expenses/${getOccurrenceId(rule.id, '2026-05-01')}`).expect(204);
 
-    await generateThrough(user, rule, '2026-05-15');
+    await generateOccurrencesThrough(user, rule, '2026-05-15');
 
     expect(await fetchDates(user, ledger)).toEqual([]);
   });
@@ -78,7 +78,7 @@ describe('generation', () => {
     const { user, ledger } = await createPersonalFixture(server);
     const rule = await createRule(user, ledger, { interval: 'weekly', startDate: '2026-05-09' });
 
-    await generateThrough(user, rule, '2099-01-01');
+    await generateOccurrencesThrough(user, rule, '2099-01-01');
 
     expect(await fetchDates(user, ledger)).toEqual(['2026-05-09', '2026-05-16']);
   });
@@ -87,7 +87,7 @@ describe('generation', () => {
     const { user, ledger } = await createPersonalFixture(server);
     const rule = await createRule(user, ledger, { startDate: '2026-02-01', endDate: '2026-03-01' });
 
-    await generateThrough(user, rule, '2026-05-15');
+    await generateOccurrencesThrough(user, rule, '2026-05-15');
 
     expect(await fetchDates(user, ledger)).toEqual(['2026-02-01', '2026-03-01']);
   });
@@ -97,7 +97,7 @@ describe('generation', () => {
     const rule = await createRule(user, ledger);
     const { cursor } = await fetchChanges(user, ledger);
 
-    await generateThrough(user, rule, '2026-05-15');
+    await generateOccurrencesThrough(user, rule, '2026-05-15');
 
     expect((await fetchChanges(user, ledger, { cursor })).recurring).toEqual([
       { ...rule, lastGeneratedDate: '2026-05-01' },

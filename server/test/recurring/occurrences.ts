@@ -4,7 +4,7 @@ import { fetchExpenses, type TestLedger } from '../support/ledger-fixtures';
 import type { TestServer } from '../support/test-server';
 import type { TestUser } from '../support/test-user';
 
-export async function generateThrough(
+export async function generateOccurrencesThrough(
   user: TestUser,
   rule: Rule,
   throughDate: string,

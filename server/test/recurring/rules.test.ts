@@ -10,7 +10,7 @@ import {
 } from '../support/ledger-fixtures';
 import { TEST_START_TIME } from '../support/test-clock';
 import { setUpTestServer } from '../support/test-server';
-import { fetchDates, generateThrough, runJobAt } from './occurrences';
+import { fetchDates, generateOccurrencesThrough, runJobAt } from './occurrences';
 
 const server = await setUpTestServer();
 
@@ -43,7 +43,7 @@ describe('changing a rule', () => {
     const rule = await createRule(user, ledger, { startDate: '2026-06-01' });
 
     await user.patch(`/recurring/${rule.id}`, { startDate: '2026-04-01' }).expect(200);
-    await generateThrough(user, rule, '2026-05-15');
+    await generateOccurrencesThrough(user, rule, '2026-05-15');
 
     expect(await fetchDates(user, ledger)).toEqual(['2026-04-01', '2026-05-01']);
   });
@@ -58,7 +58,7 @@ describe('changing a rule', () => {
     await user
       .patch(`/recurring/${rule.id}`, { paused: false, effectiveDate: '2026-04-01' })
       .expect(200);
-    await generateThrough(user, rule, '2026-05-15');
+    await generateOccurrencesThrough(user, rule, '2026-05-15');
 
     expect(await fetchDates(user, ledger)).toEqual(['2026-01-01', '2026-04-01', '2026-05-01']);
   });
