@@ -92,8 +92,10 @@ export function createExpenseView(store: AccountStore, sources: ExpenseSources):
     const queuedRow = getQueuedExpenses().get(id);
     if (queuedRow !== undefined) return queuedRow;
     const { months, ledgers } = store.getState();
+    // Recent expenses are opened most often, and Search can have loaded the whole history.
+    const newestMonthKeys = Object.keys(months).sort().reverse();
     const rowLists = [
-      ...Object.values(months),
+      ...newestMonthKeys.map((monthKey) => months[monthKey]),
       ...ledgers.map((ledger) => sources.getOccurrences(ledger.id)),
     ];
     for (const rows of rowLists) {
