@@ -11,6 +11,7 @@ export type ExpenseBatchItem = Schemas['ExpenseMutation'];
 export type FxRate = Schemas['FxRate'];
 export type Ledger = Schemas['Ledger'];
 export type LedgerList = Schemas['LedgerList'];
+export type LedgerUpdate = Schemas['LedgerUpdate'];
 export type Media = Schemas['Media'];
 export type Member = Schemas['Member'];
 export type MonthCount = Schemas['MonthCount'];

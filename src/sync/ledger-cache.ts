@@ -13,6 +13,8 @@ const ACTIVE_LEDGER_KEY = 'active-ledger';
 export interface LedgerCache {
   /** Erases the ledgers that the server no longer lists, and tells the user why they left. */
   applyList(list: LedgerList): Promise<void>;
+  /** True when `ledgers` differ from the stored list in nothing but their versions. */
+  hasSameDetails(ledgers: Ledger[]): boolean;
   saveLedger(ledger: Ledger): Promise<void>;
   removeLedger(ledgerId: string): Promise<void>;
   saveRecord(ledgerId: string, record: LedgerRecord): Promise<void>;
@@ -29,17 +31,15 @@ function getRecordKey(ledgerId: string): string {
   return `ledger/${ledgerId}/record`;
 }
 
-/** Ignores `version`, which changes with every write; `LedgerRecord.version` tracks it. */
-function haveSameDetails(left: Ledger[], right: Ledger[]): boolean {
-  const serialize = (ledgers: Ledger[]): string =>
-    JSON.stringify(ledgers.map((ledger) => ({ ...ledger, version: 0 })));
-  return serialize(left) === serialize(right);
-}
-
 function sortLedgers(ledgers: Ledger[]): Ledger[] {
   const getSortKey = ({ kind, createdAt, id }: Ledger): string =>
     `${kind === 'personal' ? 0 : 1}${createdAt}${id}`;
   return [...ledgers].sort((left, right) => (getSortKey(left) < getSortKey(right) ? -1 : 1));
+}
+
+/** Ignores `version`, which changes with every write; `LedgerRecord.version` tracks it. */
+function serializeDetails(ledgers: Ledger[]): string {
+  return JSON.stringify(sortLedgers(ledgers).map((ledger) => ({ ...ledger, version: 0 })));
 }
 
 async function loadLedgers(storage: JsonStorage, store: AccountStore): Promise<void> {
@@ -72,12 +72,15 @@ export async function openLedgerCache(
     await expenseCache.clearLedger(ledgerId);
   }
 
+  function hasSameDetails(ledgers: Ledger[]): boolean {
+    return serializeDetails(ledgers) === serializeDetails(store.getState().ledgers);
+  }
+
   async function saveLedgers(unsortedLedgers: Ledger[]): Promise<void> {
+    if (hasSameDetails(unsortedLedgers)) return;
     const ledgers = sortLedgers(unsortedLedgers);
-    if (!haveSameDetails(ledgers, store.getState().ledgers)) {
-      await storage.write(LIST_KEY, ledgers);
-      store.setState({ ledgers });
-    }
+    await storage.write(LIST_KEY, ledgers);
+    store.setState({ ledgers });
   }
 
   /** Works from the stored keys, so it also completes a removal that was interrupted. */
@@ -100,6 +103,8 @@ export async function openLedgerCache(
       }
       await clearUnlistedLedgers();
     },
+
+    hasSameDetails,
 
     saveLedger: (ledger) => saveLedgers(mergeRows(store.getState().ledgers, [ledger], getId)),
 

@@ -2,7 +2,7 @@ import { getMonthOfDate } from '@daytile/domain/dates';
 
 import { readData } from '@/api/client';
 import { hasErrorCode } from '@/api/errors';
-import type { ChangesPage, Ledger, LedgerList } from '@/api/types';
+import type { ChangesPage, LedgerUpdate } from '@/api/types';
 
 import type { AccountState } from './account-state';
 import type { AccountContext } from './context';
@@ -58,6 +58,7 @@ async function pullPages(
   context: AccountContext,
   ledgerId: string,
   startRecord: LedgerRecord,
+  firstPage?: ChangesPage,
 ): Promise<void> {
   const { missingMonths } = startRecord;
   let record =
@@ -70,12 +71,13 @@ async function pullPages(
     pages = [];
   };
 
-  for (;;) {
-    const cursor = pages.at(-1)?.cursor ?? record.cursor;
-    const page = await fetchPage(context, ledgerId, cursor).catch(async (error: unknown) => {
+  const fetchNextPage = (): Promise<ChangesPage> =>
+    fetchPage(context, ledgerId, (pages.at(-1) ?? record).cursor).catch(async (error: unknown) => {
       await flushPages();
       throw error;
     });
+
+  for (let page = firstPage ?? (await fetchNextPage()); ; page = await fetchNextPage()) {
     if (page.isReset) return pullPages(context, ledgerId, await startDownload(context, ledgerId));
     pages.push(page);
     if (!page.hasMore) return flushPages();
@@ -88,9 +90,10 @@ async function pullLedger(
   context: AccountContext,
   ledgerId: string,
   record: LedgerRecord,
+  firstPage: ChangesPage | undefined,
 ): Promise<void> {
   try {
-    await pullPages(context, ledgerId, record);
+    await pullPages(context, ledgerId, record, firstPage);
   } catch (error) {
     if (!(error instanceof CorruptValueError)) throw error;
     await pullPages(context, ledgerId, await startDownload(context, ledgerId));
@@ -101,29 +104,49 @@ export function hasCorruptMonth({ months }: AccountState, ledgerId: string): boo
   return Object.entries(months).some(([key, rows]) => rows === null && key.startsWith(ledgerId));
 }
 
-async function pullListedLedgers(context: AccountContext, ledgers: Ledger[]): Promise<void> {
-  const { store } = context;
-  for (const { id } of ledgers) {
+async function applyUpdate(context: AccountContext, update: LedgerUpdate): Promise<void> {
+  const { store, ledgerCache } = context;
+  await ledgerCache.applyList(update);
+  for (const { id } of update.ledgers) {
     const state = store.getState();
     if (!state.records[id] || hasCorruptMonth(state, id)) await startDownload(context, id);
   }
-  for (const { id, version } of ledgers) {
+  for (const { id, version } of update.ledgers) {
     const record = store.getState().records[id];
-    if (record && record.version !== version) await pullLedger(context, id, record);
+    if (!record || record.version === version) continue;
+    // A download reads rows that are newer than the update's page.
+    const isDownloading = record.version === null;
+    await pullLedger(context, id, record, isDownloading ? undefined : update.pages[id]);
   }
 }
 
-/** `list` saves a request when it is known to be current. */
-export async function pullChanges(context: AccountContext, list: LedgerList | null): Promise<void> {
-  const currentList = list ?? (await readData(context.api.client.GET('/ledgers')));
-  await context.ledgerCache.applyList(currentList);
+async function fetchUpdate({ api }: AccountContext): Promise<LedgerUpdate> {
+  return { ...(await readData(api.client.GET('/ledgers'))), pages: {} };
+}
+
+/** The long poll. */
+export function waitForUpdate(
+  { api, store }: AccountContext,
+  signal: AbortSignal,
+): Promise<LedgerUpdate> {
+  const { ledgers, records } = store.getState();
+  const body = {
+    versions: Object.fromEntries(ledgers.map(({ id }) => [id, records[id]?.version ?? 0])),
+    cursors: Object.fromEntries(Object.entries(records).map(([id, { cursor }]) => [id, cursor])),
+  };
+  return readData(api.client.POST('/ledgers/wait', { body, signal }));
+}
+
+/** `update` saves requests. It must be current, and its pages must follow the stored cursors. */
+export async function pullChanges(
+  context: AccountContext,
+  update: LedgerUpdate | null,
+): Promise<void> {
   try {
-    await pullListedLedgers(context, currentList.ledgers);
+    await applyUpdate(context, update ?? (await fetchUpdate(context)));
   } catch (error) {
     if (!hasErrorCode(error, 'ledger_not_found')) throw error;
     // The membership ended after the list was read.
-    const nextList = await readData(context.api.client.GET('/ledgers'));
-    await context.ledgerCache.applyList(nextList);
-    await pullListedLedgers(context, nextList.ledgers);
+    await applyUpdate(context, await fetchUpdate(context));
   }
 }

@@ -2,13 +2,12 @@ import { formatLocalDate } from '@daytile/domain/dates';
 import { getMediaId } from '@daytile/domain/media-keys';
 import { Mutex } from 'async-mutex';
 
-import { readData } from '@/api/client';
 import { AppError, hasErrorCode } from '@/api/errors';
-import type { LedgerList } from '@/api/types';
+import type { LedgerUpdate } from '@/api/types';
 
 import type { AccountContext } from './context';
 import { createGenerationRequester } from './generation-requests';
-import { pullChanges } from './pull';
+import { pullChanges, waitForUpdate } from './pull';
 import { pushMutations } from './push';
 import { coalesceRuns } from './tasks';
 import { createUploader } from './uploader';
@@ -17,7 +16,7 @@ import { createUploader } from './uploader';
 export interface SyncEngine {
   /** One cycle: push, pull, then drop the entries whose results the pull stored. */
   sync(): Promise<void>;
-  /** One long poll, then one cycle. */
+  /** One long poll, then one cycle unless another has run since the poll began. */
   waitAndSync(signal: AbortSignal): Promise<void>;
   uploadPending(): Promise<void>;
   /** Keeps cycles out while `task` changes the list of ledgers. */
@@ -28,7 +27,7 @@ export interface SyncEngine {
 }
 
 export function createSyncEngine(context: AccountContext): SyncEngine {
-  const { api, services, store, queue, uploadStore, notify } = context;
+  const { services, store, queue, ledgerCache, uploadStore, notify } = context;
   const mutex = new Mutex();
   const requestGeneration = createGenerationRequester(context);
   const { uploadPending } = createUploader(context, handleBackgroundError);
@@ -51,9 +50,9 @@ export function createSyncEngine(context: AccountContext): SyncEngine {
     if (today !== store.getState().today) store.setState({ today });
   }
 
-  async function pullAndSettle(list: LedgerList | null): Promise<void> {
+  async function pullAndSettle(update: LedgerUpdate | null): Promise<void> {
     const acceptedEntries = store.getState().queue.filter(({ status }) => status === 'accepted');
-    await pullChanges(context, acceptedEntries.length === 0 ? list : null);
+    await pullChanges(context, acceptedEntries.length === 0 ? update : null);
     for (const { mutation } of acceptedEntries) {
       if (mutation.type === 'expense.delete' && mutation.row.media) {
         await uploadStore.remove(getMediaId(mutation.row.media.key));
@@ -62,13 +61,13 @@ export function createSyncEngine(context: AccountContext): SyncEngine {
     await queue.remove(acceptedEntries.map(({ sequence }) => sequence));
   }
 
-  async function runCycle(list: LedgerList | null): Promise<void> {
+  async function runCycle(update: LedgerUpdate | null): Promise<void> {
     refreshToday();
     store.setState({ isSyncing: true });
     try {
       await requestGeneration();
       // A queue that cannot be sent must not hide the changes of other members.
-      await pushMutations(context).finally(() => pullAndSettle(list));
+      await pushMutations(context).finally(() => pullAndSettle(update));
       // The server is reachable, so media uploaded before this launch can load from it.
       for (const { id } of earlierUploads.splice(0)) await uploadStore.remove(id);
       isStorageFailureShown = false;
@@ -89,20 +88,26 @@ export function createSyncEngine(context: AccountContext): SyncEngine {
     });
   }
 
+  function runExclusive<T>(task: () => Promise<T>): Promise<T> {
+    return mutex.runExclusive(() => countRun(task));
+  }
+
   async function waitAndSync(signal: AbortSignal): Promise<void> {
-    const { ledgers, records } = store.getState();
-    const versions = Object.fromEntries(ledgers.map(({ id }) => [id, records[id]?.version ?? 0]));
     const runCountAtStart = finishedRunCount;
-    const list = await readData(api.client.POST('/ledgers/wait', { body: { versions }, signal }));
-    // After another run, the device can know more than `list` does.
-    await mutex.runExclusive(() => runCycle(finishedRunCount === runCountAtStart ? list : null));
+    const update = await waitForUpdate(context, signal);
+    await runExclusive(async () => {
+      if (finishedRunCount === runCountAtStart) return runCycle(update);
+      // After another run, the device can know more than `update` does. The next long poll reports
+      // any rows that it lacks, but not a name or member that changed before the rows it has.
+      if (!ledgerCache.hasSameDetails(update.ledgers)) await runCycle(null);
+    });
   }
 
   return {
     sync: coalesceRuns(() => countRun(() => runCycle(null)), mutex),
     waitAndSync,
     uploadPending,
-    runExclusive: (task) => mutex.runExclusive(() => countRun(task)),
+    runExclusive,
     refreshToday,
     handleBackgroundError,
   };

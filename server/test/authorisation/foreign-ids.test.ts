@@ -264,7 +264,10 @@ test("an owner cannot take a member's media by deleting and recreating the expen
 test("a long poll that names a foreign ledger returns only the caller's ledgers", async () => {
   const [own, foreign] = [await createHousehold(), await createHousehold()];
 
-  const response = await own.owner.post('/ledgers/wait', { versions: { [foreign.ledger.id]: 0 } });
+  const response = await own.owner.post('/ledgers/wait', {
+    versions: { [foreign.ledger.id]: 0 },
+    cursors: { [foreign.ledger.id]: '' },
+  });
 
   expect(response.text).toContain(own.ledger.id);
   expect(response.text).not.toContain(foreign.ledger.id);

@@ -1,6 +1,7 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { CHANGE_CHANNEL } from '../../src/modules/changes/listener';
 import { waitForLedgerChange } from '../../src/modules/changes/long-poll';
+import { ledgerUpdateSchema } from '../../src/modules/changes/schemas';
 import { ledgerListSchema, type LedgerList } from '../../src/modules/ledgers/schemas';
 import { createApiClient } from '../support/api-client';
 import {
@@ -8,6 +9,7 @@ import {
   createGroup,
   createGroupFixture,
   createPersonalFixture,
+  fetchChanges,
   fetchLedgers,
 } from '../support/ledger-fixtures';
 import { setUpTestServer, startTestServer, type TestServer } from '../support/test-server';
@@ -68,6 +70,35 @@ test('answers when another member saves an expense', async () => {
   await createExpense(member, ledger);
 
   expect((await answer).ledgers[1]).toMatchObject({ id: ledger.id, hasExpenses: true });
+});
+
+test('includes the page after the cursor of a changed ledger', async () => {
+  const { user, ledger } = await createPersonalFixture(server);
+  await createExpense(user, ledger);
+  const { cursor, version } = await fetchChanges(user, ledger);
+  const newExpense = await createExpense(user, ledger);
+
+  const response = await user.post('/ledgers/wait', {
+    versions: { [ledger.id]: version },
+    cursors: { [ledger.id]: cursor },
+  });
+
+  expect(ledgerUpdateSchema.parse(response.body).pages).toMatchObject({
+    [ledger.id]: { expenses: [newExpense], hasMore: false },
+  });
+});
+
+test('includes no page of an unchanged ledger', async () => {
+  const { user, ledger } = await createPersonalFixture(server);
+  const { cursor, version } = await fetchChanges(user, ledger);
+  await createGroup(user);
+
+  const response = await user.post('/ledgers/wait', {
+    versions: { [ledger.id]: version },
+    cursors: { [ledger.id]: cursor },
+  });
+
+  expect(ledgerUpdateSchema.parse(response.body).pages).toEqual({});
 });
 
 test("answers when the user's other device creates a group", async () => {

@@ -2,6 +2,8 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { Router } from 'express';
 
+import type { Ledger, LedgerUpdate } from '@/api/types';
+
 import type { FakeDatabase } from './fake-database';
 import { type ApiRequest, getUserId } from './http';
 import { START_TIME } from './rows';
@@ -13,12 +15,22 @@ export function createLedgerRoutes(database: FakeDatabase): Router {
     response.json(database.listLedgers(getUserId(response)));
   });
   router.post('/ledgers/wait', ({ body }: ApiRequest<'/ledgers/wait', 'post'>, response) => {
+    function getPages(ledgers: Ledger[]): LedgerUpdate['pages'] {
+      return Object.fromEntries(
+        ledgers
+          .filter(({ id, version }) => body.cursors?.[id] && body.versions[id] !== version)
+          .map(({ id }) => [
+            id,
+            database.getLedger(id).getChanges(body.cursors?.[id], database.pageRowCount),
+          ]),
+      );
+    }
     function respondWhenChanged(): void {
       const list = database.listLedgers(getUserId(response));
       const versions = Object.fromEntries(list.ledgers.map(({ id, version }) => [id, version]));
       const isUnchanged = isDeepStrictEqual(versions, { ...body.versions });
       if (isUnchanged) database.events.once('change', respondWhenChanged);
-      else response.json(list);
+      else response.json({ ...list, pages: getPages(list.ledgers) });
     }
     response.on('close', () => database.events.off('change', respondWhenChanged));
     respondWhenChanged();

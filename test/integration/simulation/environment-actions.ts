@@ -2,14 +2,26 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { waitForAll } from '@/sync/tasks';
 
+import { lockLedgers } from '../../../server/src/modules/ledgers/lock';
 import { generateDueOccurrences } from '../../../server/src/modules/recurring/generation';
 import { fetchLedger, postJoin } from '../../../server/test/support/ledger-fixtures';
 import { createExpense } from './expense-actions';
 import { restartDevice } from './simulated-device';
-import { type ActionHandler, choose } from './step-context';
+import { type ActionHandler, choose, type StepContext } from './step-context';
+
+/** A new version of the personal ledger makes the server answer without waiting. */
+async function runLongPoll({ world, app }: StepContext): Promise<void> {
+  await world.server.dependencies.db.transaction((tx) => lockLedgers(tx, [app.personalLedger.id]));
+  await app.account.engine.waitAndSync(new AbortController().signal);
+}
 
 export const ENVIRONMENT_ACTIONS = {
   sync: ({ app }) => app.account.sync.syncNow(),
+
+  longPoll: runLongPoll,
+
+  syncDuringLongPoll: (context) =>
+    waitForAll([runLongPoll(context), context.app.account.sync.syncNow()]),
 
   saveDuringSync: (context) =>
     waitForAll([context.app.account.sync.syncNow(), createExpense(context)]),

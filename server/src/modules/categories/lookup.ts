@@ -2,7 +2,7 @@ import { findCounterpartCategory } from '@daytile/domain/categories';
 import { or, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../db/bulk';
 import type { Executor } from '../../db/client';
-import { defineQuery } from '../../db/query';
+import { aggregateRows, defineCombinedQuery } from '../../db/combined-query';
 import { categories } from '../../db/schema/categories';
 import { ApiError } from '../../http/api-error';
 
@@ -13,26 +13,30 @@ export interface CategoryLookup {
   getCounterpartId(ledgerId: string, sourceCategoryId: string): string;
 }
 
-const selectCategories = defineQuery((executor) => {
-  const { id, ledgerId, name, defaultKey, isOther } = categories;
-  return executor
-    .select({ id, ledgerId, name, defaultKey, isOther })
-    .from(categories)
-    .where(
-      or(isAnyOf(ledgerId, sql.placeholder('ledgerIds')), isAnyOf(id, sql.placeholder('ids'))),
-    );
-});
+type CategoryRow = Pick<
+  typeof categories.$inferSelect,
+  'id' | 'ledgerId' | 'name' | 'defaultKey' | 'isOther'
+>;
 
-/** Covers every category of `ledgerIds`, and `categoryIds` in any ledger. */
-export async function loadCategoryLookup(
-  executor: Executor,
-  ledgerIds: Iterable<string>,
-  categoryIds: Iterable<string>,
-): Promise<CategoryLookup> {
-  const rows = await selectCategories(executor, {
-    ledgerIds: [...ledgerIds],
-    ids: [...categoryIds],
-  });
+/** Every category of the `ledgerIds` placeholder, and `categoryIds` in any ledger. */
+export const categoriesSubquery = aggregateRows(
+  {
+    id: categories.id,
+    ledgerId: categories.ledgerId,
+    name: categories.name,
+    defaultKey: categories.defaultKey,
+    isOther: categories.isOther,
+  },
+  categories,
+  or(
+    isAnyOf(categories.ledgerId, sql.placeholder('ledgerIds')),
+    isAnyOf(categories.id, sql.placeholder('categoryIds')),
+  ),
+);
+
+const selectCategories = defineCombinedQuery({ rows: categoriesSubquery });
+
+export function createCategoryLookup(rows: readonly CategoryRow[]): CategoryLookup {
   const rowsById = new Map(rows.map((row) => [row.id, row]));
 
   function getCounterpartId(targetLedgerId: string, sourceCategoryId: string): string {
@@ -56,4 +60,13 @@ export async function loadCategoryLookup(
       return categoryId;
     },
   };
+}
+
+export async function loadCategoryLookup(
+  executor: Executor,
+  ledgerIds: readonly string[],
+  categoryIds: readonly string[],
+): Promise<CategoryLookup> {
+  const { rows } = await selectCategories(executor, { ledgerIds, categoryIds });
+  return createCategoryLookup(rows);
 }

@@ -1,11 +1,11 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../db/client';
+import { aggregateRows } from '../../db/combined-query';
 import { defineQuery } from '../../db/query';
 import { expenses } from '../../db/schema/expenses';
 import { tombstones } from '../../db/schema/ledgers';
-import { definePackedExpensesQuery, parsePackedExpenses } from '../expenses/queries';
+import { aggregatePackedExpenses } from '../expenses/queries';
 import type { Position } from './cursor';
-import type { ChangesPage } from './schemas';
 
 type PagedTable = typeof expenses | typeof tombstones;
 
@@ -37,14 +37,15 @@ const selectBoundary = defineQuery((executor) =>
     .limit(2),
 );
 
-const selectPageExpenses = definePackedExpensesQuery(isInPage(expenses));
-
-const selectPageTombstones = defineQuery((executor) =>
-  executor
-    .select({ entity: tombstones.entity, id: tombstones.id })
-    .from(tombstones)
-    .where(and(isInLedger(tombstones), isInPage(tombstones))),
-);
+/** The expenses and tombstones after the start position, up to and including the end position. */
+export const pagedSubqueries = {
+  expensesJson: aggregatePackedExpenses(isInPage(expenses)),
+  tombstones: aggregateRows(
+    { entity: tombstones.entity, id: tombstones.id },
+    tombstones,
+    and(isInLedger(tombstones), isInPage(tombstones)),
+  ),
+};
 
 /** The position of the page's last row, or undefined when the page holds all remaining rows. */
 export async function findPageEnd(
@@ -56,28 +57,4 @@ export async function findPageEnd(
   const values = { ledgerId, startVersion: start.version, startId: start.id };
   const [lastRow, nextRow] = await selectBoundary(tx, { ...values, limit, offset: limit - 1 });
   return nextRow && lastRow;
-}
-
-/** The expenses and tombstones after `start`, up to and including `end`. */
-export async function readPagedChanges(
-  tx: Transaction,
-  ledgerId: string,
-  start: Position,
-  end: Position,
-): Promise<Pick<ChangesPage, 'expenses' | 'tombstones'>> {
-  const values = {
-    ledgerId,
-    startVersion: start.version,
-    startId: start.id,
-    endVersion: end.version,
-    endId: end.id,
-  };
-  const [expensesJson, tombstoneRows] = await Promise.all([
-    selectPageExpenses(tx, values),
-    selectPageTombstones(tx, values),
-  ]);
-  return {
-    expenses: parsePackedExpenses(ledgerId, expensesJson),
-    tombstones: tombstoneRows,
-  };
 }

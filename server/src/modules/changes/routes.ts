@@ -1,7 +1,13 @@
 import { defineRoute } from '../../http/route';
 import { idParamsSchema } from '../ledgers/fields';
-import { changesPageSchema, changesQuerySchema } from './schemas';
-import { readChanges } from './service';
+import { waitForLedgerChange } from './long-poll';
+import {
+  changesPageSchema,
+  changesQuerySchema,
+  ledgerUpdateSchema,
+  waitInputSchema,
+} from './schemas';
+import { readChanges, readLedgerUpdate } from './service';
 
 export const changeRoutes = [
   defineRoute({
@@ -15,5 +21,17 @@ export const changeRoutes = [
     errors: { 404: ['ledger_not_found'] },
     handle: ({ dependencies, user, params, query }) =>
       readChanges(dependencies.db, user.id, params.id, query),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/ledgers/wait',
+    operationId: 'waitForLedgers',
+    summary: 'List the ledgers as soon as their set or a version differs, else after 25 s',
+    body: waitInputSchema,
+    response: ledgerUpdateSchema,
+    async handle({ dependencies, user, body, createAbortSignal }) {
+      await waitForLedgerChange(dependencies, user.id, body.versions, createAbortSignal());
+      return readLedgerUpdate(dependencies.db, user.id, body);
+    },
   }),
 ];

@@ -1,11 +1,20 @@
 import { sql } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/client';
+import { defineCombinedQuery } from '../../db/combined-query';
 import { expenses } from '../../db/schema/expenses';
-import { getMemberLedgerRow } from '../ledgers/queries';
+import { parsePackedExpenses } from '../expenses/queries';
+import { getMemberLedgerRow, listLedgers } from '../ledgers/queries';
 import { createStartCursor, formatCursor, getEndPosition, parseCursor } from './cursor';
-import { findPageEnd, readPagedChanges } from './paged-tables';
-import type { ChangesPage, ChangesQuery, MonthCount } from './schemas';
-import { readUnpagedChanges } from './unpaged-tables';
+import { findPageEnd, pagedSubqueries } from './paged-tables';
+import type { ChangesPage, ChangesQuery, LedgerUpdate, MonthCount, WaitInput } from './schemas';
+import { unpagedSubqueries } from './unpaged-tables';
+
+const SNAPSHOT_CONFIG = { isolationLevel: 'repeatable read', accessMode: 'read only' } as const;
+
+/** Small, because a device discards the pages of a long poll that its own push has ended. */
+const UPDATE_PAGE_ROW_COUNT = 100;
+
+const selectPageRows = defineCombinedQuery({ ...pagedSubqueries, ...unpagedSubqueries });
 
 /** Counts by date first, which the index alone answers. */
 async function countExpensesByMonth(tx: Transaction, ledgerId: string): Promise<MonthCount[]> {
@@ -26,19 +35,24 @@ async function readPage(
   const cursor = query.cursor ? parseCursor(query.cursor, ledger) : undefined;
   const skipsHistory = cursor === undefined && query.skipHistory === 'true';
   const start = cursor ?? createStartCursor(ledger.epoch, skipsHistory ? ledger.version : 0);
-  const [pageEnd, unpagedChanges] = await Promise.all([
-    findPageEnd(tx, ledgerId, start, query.limit),
-    readUnpagedChanges(tx, ledgerId, start.snapshotVersion),
-  ]);
+  const pageEnd = await findPageEnd(tx, ledgerId, start, query.limit);
   const end = pageEnd ?? getEndPosition(ledger.version);
+  const { expensesJson, ...otherRows } = await selectPageRows(tx, {
+    ledgerId,
+    snapshotVersion: start.snapshotVersion,
+    startVersion: start.version,
+    startId: start.id,
+    endVersion: end.version,
+    endId: end.id,
+  });
 
   return {
     cursor: formatCursor({ epoch: ledger.epoch, snapshotVersion: ledger.version, ...end }),
     version: ledger.version,
     hasMore: pageEnd !== undefined,
     isReset: Boolean(query.cursor) && cursor === undefined,
-    ...(await readPagedChanges(tx, ledgerId, start, end)),
-    ...unpagedChanges,
+    expenses: parsePackedExpenses(ledgerId, expensesJson),
+    ...otherRows,
     skippedMonths: skipsHistory ? await countExpensesByMonth(tx, ledgerId) : undefined,
   };
 }
@@ -49,8 +63,23 @@ export function readChanges(
   ledgerId: string,
   query: ChangesQuery,
 ): Promise<ChangesPage> {
-  return db.transaction((tx) => readPage(tx, userId, ledgerId, query), {
-    isolationLevel: 'repeatable read',
-    accessMode: 'read only',
-  });
+  return db.transaction((tx) => readPage(tx, userId, ledgerId, query), SNAPSHOT_CONFIG);
+}
+
+/** The user's ledgers, with the next page of each one that has a cursor and another version. */
+export function readLedgerUpdate(
+  db: Database,
+  userId: string,
+  { versions, cursors = {} }: WaitInput,
+): Promise<LedgerUpdate> {
+  return db.transaction(async (tx) => {
+    const list = await listLedgers(tx, userId);
+    const pages: LedgerUpdate['pages'] = {};
+    for (const { id, version } of list.ledgers) {
+      const cursor = cursors[id];
+      if (cursor === undefined || version === versions[id]) continue;
+      pages[id] = await readPage(tx, userId, id, { cursor, limit: UPDATE_PAGE_ROW_COUNT });
+    }
+    return { ...list, pages };
+  }, SNAPSHOT_CONFIG);
 }

@@ -1,19 +1,18 @@
 import { getMediaId } from '@daytile/domain/media-keys';
-import { and, eq, or, sql } from 'drizzle-orm';
-import { isAnyOf } from '../../db/bulk';
+import { and, eq, or } from 'drizzle-orm';
 import type { Transaction } from '../../db/client';
-import { defineQuery } from '../../db/query';
-import { expenses } from '../../db/schema/expenses';
 import { tombstones } from '../../db/schema/ledgers';
 import type { User } from '../../db/schema/users';
 import { ApiError } from '../../http/api-error';
-import { loadCategoryLookup, type CategoryLookup } from '../categories/lookup';
+import { createCategoryLookup, type CategoryLookup } from '../categories/lookup';
 import { createRateLookup, loadRateLookup, type RateLookup } from '../fx/rates';
 import type { MemberLedger } from '../ledgers/lock';
 import { saveTombstones, type Tombstone } from '../ledgers/tombstones';
 import { reserveMedia } from '../media/reservation';
+import type { BatchRows } from './batch-rows';
+import { getExpenseId, getFields } from './mutations';
 import { deleteExpenses, insertExpenses, updateExpenses, type ExpenseRow } from './rows';
-import type { ExpenseChanges, ExpenseMutation } from './schemas';
+import type { ExpenseMutation } from './schemas';
 
 /** Everything that a batch needs, read once; its mutations change the last three fields. */
 export interface BatchState {
@@ -30,44 +29,20 @@ export interface BatchState {
   movedIds: Set<string>;
 }
 
-const selectRows = defineQuery((executor) =>
-  executor
-    .select()
-    .from(expenses)
-    .where(isAnyOf(expenses.id, sql.placeholder('ids'))),
-);
-
-const selectTombstones = defineQuery((executor) =>
-  executor
-    .select()
-    .from(tombstones)
-    .where(
-      and(
-        isAnyOf(tombstones.ledgerId, sql.placeholder('ledgerIds')),
-        isAnyOf(tombstones.id, sql.placeholder('ids')),
-        eq(tombstones.entity, 'expense'),
-      ),
-    ),
-);
-
 export function getTombstoneKey(ledgerId: string, id: string): string {
   return `${ledgerId}/${id}`;
 }
 
-export function getExpenseId(mutation: ExpenseMutation): string {
-  return mutation.type === 'create' ? mutation.expense.id : mutation.id;
-}
-
-export function getFields(mutation: ExpenseMutation): ExpenseChanges {
-  if (mutation.type === 'delete') return {};
-  return mutation.type === 'create' ? mutation.expense : mutation.changes;
-}
-
-function mayNeedStoredRate(mutation: ExpenseMutation, ledgers: BatchState['ledgers']): boolean {
-  if (mutation.type === 'create')
-    return mutation.expense.currency !== ledgers.get(mutation.expense.ledgerId)?.currency;
+function mayNeedStoredRate(
+  mutation: ExpenseMutation,
+  ledgers: BatchState['ledgers'],
+  storedRows: BatchState['storedRows'],
+): boolean {
   const { currency, ledgerId } = getFields(mutation);
-  return currency !== undefined || ledgerId !== undefined;
+  const isMove = mutation.type === 'update' && ledgerId !== undefined;
+  const rowLedgerId = ledgerId ?? storedRows.get(getExpenseId(mutation))?.ledgerId;
+  const ledger = rowLedgerId === undefined ? undefined : ledgers.get(rowLedgerId);
+  return isMove || (currency !== undefined && currency !== ledger?.currency);
 }
 
 /** Media that the row already has needs no reservation; it can be another member's. */
@@ -85,39 +60,17 @@ function reserveNewMedia(
   return reserveMedia(tx, userId, inputs);
 }
 
-/** Only a creation depends on the stored tombstones. */
-async function loadTombstones(
-  tx: Transaction,
-  mutations: readonly ExpenseMutation[],
-): Promise<BatchState['tombstones']> {
-  const inputs = mutations.flatMap((mutation) =>
-    mutation.type === 'create' ? [mutation.expense] : [],
-  );
-  if (inputs.length === 0) return new Map();
-  const ledgerIds = [...new Set(inputs.map(({ ledgerId }) => ledgerId))];
-  const rows = await selectTombstones(tx, { ledgerIds, ids: inputs.map(({ id }) => id) });
-  return new Map(rows.map((row) => [getTombstoneKey(row.ledgerId, row.id), row]));
-}
-
 export async function loadBatchState(
   tx: Transaction,
   user: User,
-  lockedLedgers: readonly MemberLedger[],
+  memberLedgers: readonly MemberLedger[],
+  batchRows: BatchRows,
   mutations: readonly ExpenseMutation[],
   now: Date,
 ): Promise<BatchState> {
-  const ledgers = new Map(lockedLedgers.map((ledger) => [ledger.id, ledger]));
-  const categoryIds = new Set(
-    mutations.flatMap((mutation) => getFields(mutation).categoryId ?? []),
-  );
-  const needsRates = mutations.some((mutation) => mayNeedStoredRate(mutation, ledgers));
-  const [rows, storedTombstones, categories, findRate] = await Promise.all([
-    selectRows(tx, { ids: mutations.map(getExpenseId) }),
-    loadTombstones(tx, mutations),
-    loadCategoryLookup(tx, ledgers.keys(), categoryIds),
-    needsRates ? loadRateLookup(tx) : createRateLookup([]),
-  ]);
-  const storedRows = new Map(rows.map((row) => [row.id, row]));
+  const ledgers = new Map(memberLedgers.map((ledger) => [ledger.id, ledger]));
+  const storedRows = new Map(batchRows.expenses.map((row) => [row.id, row]));
+  const needsRates = mutations.some((mutation) => mayNeedStoredRate(mutation, ledgers, storedRows));
   return {
     user,
     now,
@@ -125,9 +78,11 @@ export async function loadBatchState(
     storedRows,
     rows: new Map(storedRows),
     movedIds: new Set(),
-    tombstones: storedTombstones,
-    categories,
-    findRate,
+    tombstones: new Map(
+      batchRows.tombstones.map((row) => [getTombstoneKey(row.ledgerId, row.id), row]),
+    ),
+    categories: createCategoryLookup(batchRows.categories),
+    findRate: needsRates ? await loadRateLookup(tx) : createRateLookup([]),
     refusedMediaKeys: await reserveNewMedia(tx, user.id, storedRows, mutations),
   };
 }

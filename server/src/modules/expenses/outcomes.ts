@@ -1,11 +1,10 @@
-import { and, eq, sql } from 'drizzle-orm';
-import { defineBulkInsert, isAnyOf } from '../../db/bulk';
+import { defineBulkInsert } from '../../db/bulk';
 import type { Transaction } from '../../db/client';
-import { defineQuery } from '../../db/query';
 import { mutationOutcomes } from '../../db/schema/mutation-outcomes';
 import { ApiError } from '../../http/api-error';
 import { createKeyReusedError } from '../idempotency/service';
-import { getExpenseId } from './batch-state';
+import type { BatchRows } from './batch-rows';
+import { getExpenseId } from './mutations';
 import type { ExpenseMutation, MutationOutcome } from './schemas';
 
 export const SUCCESS_STATUSES = { create: 201, update: 200, delete: 204 } as const;
@@ -15,22 +14,10 @@ type OutcomeRow = typeof mutationOutcomes.$inferSelect;
 export interface OutcomeLog {
   /** Returns the stored outcome of the mutation's key; without one, runs `apply` and records it. */
   applyOnce(mutation: ExpenseMutation, apply: () => void): MutationOutcome;
-  save(): Promise<void>;
+  save(tx: Transaction): Promise<void>;
 }
 
 const insertOutcomes = defineBulkInsert(mutationOutcomes);
-
-const selectOutcomes = defineQuery((executor) =>
-  executor
-    .select()
-    .from(mutationOutcomes)
-    .where(
-      and(
-        eq(mutationOutcomes.userId, sql.placeholder('userId')),
-        isAnyOf(mutationOutcomes.idempotencyKey, sql.placeholder('keys')),
-      ),
-    ),
-);
 
 /** Rethrows anything but an expected refusal. */
 export function convertToOutcome(error: unknown): MutationOutcome {
@@ -47,15 +34,11 @@ function captureOutcome({ type }: ExpenseMutation, apply: () => void): MutationO
   }
 }
 
-/** Must follow the ledger locks, which make a concurrent duplicate wait for the first request. */
-export async function loadOutcomeLog(
-  tx: Transaction,
+export function createOutcomeLog(
   userId: string,
-  mutations: readonly ExpenseMutation[],
+  storedRows: BatchRows['outcomes'],
   now: Date,
-): Promise<OutcomeLog> {
-  const keys = mutations.flatMap(({ idempotencyKey }) => idempotencyKey ?? []);
-  const storedRows = await selectOutcomes(tx, { userId, keys });
+): OutcomeLog {
   const rowsByKey = new Map(storedRows.map((row) => [row.idempotencyKey, row]));
   const newRows: OutcomeRow[] = [];
 
@@ -79,7 +62,7 @@ export async function loadOutcomeLog(
       newRows.push(row);
       return row.outcome;
     },
-    async save() {
+    async save(tx) {
       await insertOutcomes(tx, newRows);
     },
   };

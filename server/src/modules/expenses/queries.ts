@@ -1,8 +1,9 @@
 import { unpackExpense, type PackedExpense } from '@daytile/domain/packed-expenses';
 import { and, between, eq, inArray, sql, type SQL } from 'drizzle-orm';
-import { getFirstRow, type Executor } from '../../db/client';
+import type { Executor } from '../../db/client';
 import { formatTimestamp } from '../../db/columns';
-import { defineQuery, type Query } from '../../db/query';
+import { defineCombinedQuery } from '../../db/combined-query';
+import { defineQuery } from '../../db/query';
 import { expenses } from '../../db/schema/expenses';
 import { ledgers } from '../../db/schema/ledgers';
 import { createNotFoundError } from '../ledgers/errors';
@@ -21,28 +22,23 @@ const packedExpense = sql<PackedExpense>`json_build_array(
   ${formatTimestamp(expenses.createdAt)}, ${formatTimestamp(expenses.updatedAt)})`;
 
 /**
- * Resolves to the JSON text of a `PackedExpense` list, oldest first. `condition` filters the ledger
- * of the `ledgerId` placeholder.
+ * A subquery for the JSON text of a `PackedExpense` list, oldest first. `condition` filters the
+ * ledger of the `ledgerId` placeholder.
  */
-export function definePackedExpensesQuery(condition: SQL): Query<string> {
-  const selectJson = defineQuery((executor) =>
-    executor
-      .select({
-        json: sql<string>`coalesce(json_agg(${packedExpense} order by date, created_at, id), '[]')::text`,
-      })
-      .from(expenses)
-      .where(and(eq(expenses.ledgerId, sql.placeholder('ledgerId')), condition)),
-  );
-  return async (executor, values) => getFirstRow(await selectJson(executor, values)).json;
+export function aggregatePackedExpenses(condition: SQL): SQL<string> {
+  return sql`(select coalesce(json_agg(${packedExpense} order by date, created_at, id), '[]')::text
+    from ${expenses} where ${and(eq(expenses.ledgerId, sql.placeholder('ledgerId')), condition)})`;
 }
 
 export function parsePackedExpenses(ledgerId: string, json: string): Expense[] {
   return (JSON.parse(json) as PackedExpense[]).map((row) => unpackExpense(ledgerId, row));
 }
 
-const selectByDate = definePackedExpensesQuery(
-  between(expenses.date, sql.placeholder('from'), sql.placeholder('to')),
-);
+const selectByDate = defineCombinedQuery({
+  json: aggregatePackedExpenses(
+    between(expenses.date, sql.placeholder('from'), sql.placeholder('to')),
+  ),
+});
 
 const selectVisibleExpense = defineQuery((executor) => {
   const userLedgerIds = executor
@@ -67,7 +63,7 @@ export async function readPackedExpensesJson(
   { ledgerId, from = '-infinity', to = 'infinity' }: ExpenseQuery,
 ): Promise<string> {
   await getMemberLedgerRow(executor, userId, ledgerId);
-  return selectByDate(executor, { ledgerId, from, to });
+  return (await selectByDate(executor, { ledgerId, from, to })).json;
 }
 
 export async function listExpenses(

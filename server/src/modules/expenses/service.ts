@@ -7,11 +7,13 @@ import type { User } from '../../db/schema/users';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
 import { parseInput } from '../../http/input';
-import { lockMemberLedgers } from '../ledgers/lock';
+import { listMemberLedgers, lockLedgersOfMember } from '../ledgers/lock';
 import { generateDerivedOccurrences } from '../recurring/generation';
 import { applyMutation } from './apply-mutation';
-import { getFields, loadBatchState, saveBatchState } from './batch-state';
-import { convertToOutcome, loadOutcomeLog } from './outcomes';
+import { readBatchRows } from './batch-rows';
+import { loadBatchState, saveBatchState } from './batch-state';
+import { getFields } from './mutations';
+import { convertToOutcome, createOutcomeLog } from './outcomes';
 import { expenseMutationSchema, type ExpenseMutation, type MutationOutcome } from './schemas';
 
 function listModifiedIds(mutations: readonly ExpenseMutation[]): string[] {
@@ -51,18 +53,18 @@ async function applyUnderLock(
   mutations: readonly ExpenseMutation[],
   now: Date,
 ): Promise<MutationOutcome[] | undefined> {
-  const ledgers = await lockMemberLedgers(tx, user.id, ledgerIds);
-  const [outcomeLog, state] = await Promise.all([
-    loadOutcomeLog(tx, user.id, mutations, now),
-    loadBatchState(tx, user, ledgers, mutations, now),
-  ]);
+  const lockedLedgers = await lockLedgersOfMember(tx, user.id, ledgerIds);
+  const batchRows = await readBatchRows(tx, user.id, lockedLedgers, mutations);
+  const ledgers = listMemberLedgers(user.id, lockedLedgers, batchRows.periods);
+  const outcomeLog = createOutcomeLog(user.id, batchRows.outcomes, now);
+  const state = await loadBatchState(tx, user, ledgers, batchRows, mutations, now);
   const modifiedRows = listModifiedIds(mutations).flatMap((id) => state.storedRows.get(id) ?? []);
   if (modifiedRows.some(({ ledgerId }) => !ledgerIds.has(ledgerId))) return undefined;
 
   const outcomes = mutations.map((mutation) =>
     outcomeLog.applyOnce(mutation, () => applyMutation(state, mutation)),
   );
-  await Promise.all([saveBatchState(tx, state), outcomeLog.save()]);
+  await Promise.all([saveBatchState(tx, state), outcomeLog.save(tx)]);
   return outcomes;
 }
 

@@ -1,6 +1,7 @@
 import { and, eq, isNull, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../db/bulk';
 import type { Transaction } from '../../db/client';
+import { aggregateRows, defineCombinedQuery } from '../../db/combined-query';
 import { defineQuery, type Query } from '../../db/query';
 import { ledgers, memberships } from '../../db/schema/ledgers';
 import { CHANGE_CHANNEL } from '../changes/listener';
@@ -18,6 +19,8 @@ export interface MemberLedger extends LockedLedger {
   /** Current and departed members. */
   participantIds: string[];
 }
+
+type MembershipPeriod = Pick<typeof memberships.$inferSelect, 'ledgerId' | 'userId' | 'leftAt'>;
 
 /** Locks in id order to avoid deadlocks, increments the versions and notifies on commit. */
 function defineLockQuery(condition: SQL | undefined): Query<LockedLedger[]> {
@@ -57,17 +60,18 @@ const lockByParticipant = defineLockQuery(
   hasMembership(eq(memberships.userId, sql.placeholder('userId'))),
 );
 
-const selectMemberships = defineQuery((executor) =>
-  executor
-    .select({
-      ledgerId: memberships.ledgerId,
-      userId: memberships.userId,
-      leftAt: memberships.leftAt,
-    })
-    .from(memberships)
-    .where(isAnyOf(memberships.ledgerId, sql.placeholder('ledgerIds')))
-    .orderBy(memberships.id),
+/**
+ * The membership periods of the `ledgerIds` placeholder. Read them in a statement after the lock,
+ * because the locking statement's snapshot predates its wait.
+ */
+export const periodsSubquery = aggregateRows(
+  { ledgerId: memberships.ledgerId, userId: memberships.userId, leftAt: memberships.leftAt },
+  memberships,
+  isAnyOf(memberships.ledgerId, sql.placeholder('ledgerIds')),
+  memberships.id,
 );
+
+const selectPeriods = defineCombinedQuery({ periods: periodsSubquery });
 
 /** For writes that no member requests. Every write to a ledger's rows starts with a lock. */
 export function lockLedgers(tx: Transaction, ledgerIds: Iterable<string>): Promise<LockedLedger[]> {
@@ -79,13 +83,20 @@ export function lockLedgersOfParticipant(tx: Transaction, userId: string): Promi
   return lockByParticipant(tx, { userId });
 }
 
-/** A separate statement, because the locking statement's snapshot predates its wait for the lock. */
-export async function loadMembers(
+/** A membership can end during the wait for the lock: pass the result to `listMemberLedgers`. */
+export function lockLedgersOfMember(
   tx: Transaction,
-  locked: LockedLedger[],
-): Promise<MemberLedger[]> {
-  if (locked.length === 0) return [];
-  const periods = await selectMemberships(tx, { ledgerIds: locked.map(({ id }) => id) });
+  userId: string,
+  ledgerIds: Iterable<string>,
+): Promise<LockedLedger[]> {
+  return lockByIdsAndMember(tx, { userId, ledgerIds: [...ledgerIds] });
+}
+
+async function readPeriods(tx: Transaction, locked: LockedLedger[]): Promise<MembershipPeriod[]> {
+  return (await selectPeriods(tx, { ledgerIds: locked.map(({ id }) => id) })).periods;
+}
+
+function addMembers(locked: LockedLedger[], periods: MembershipPeriod[]): MemberLedger[] {
   return locked.map((ledger) => {
     const ledgerPeriods = periods.filter(({ ledgerId }) => ledgerId === ledger.id);
     return {
@@ -96,14 +107,29 @@ export async function loadMembers(
   });
 }
 
+export async function loadMembers(
+  tx: Transaction,
+  locked: LockedLedger[],
+): Promise<MemberLedger[]> {
+  return addMembers(locked, await readPeriods(tx, locked));
+}
+
 /** Omits the ledgers of which the user is not a member. */
+export function listMemberLedgers(
+  userId: string,
+  locked: LockedLedger[],
+  periods: MembershipPeriod[],
+): MemberLedger[] {
+  return addMembers(locked, periods).filter(({ memberIds }) => memberIds.includes(userId));
+}
+
 export async function lockMemberLedgers(
   tx: Transaction,
   userId: string,
   ledgerIds: Iterable<string>,
 ): Promise<MemberLedger[]> {
-  const locked = await lockByIdsAndMember(tx, { userId, ledgerIds: [...ledgerIds] });
-  return (await loadMembers(tx, locked)).filter(({ memberIds }) => memberIds.includes(userId));
+  const locked = await lockLedgersOfMember(tx, userId, ledgerIds);
+  return listMemberLedgers(userId, locked, await readPeriods(tx, locked));
 }
 
 /** Throws 404 `ledger_not_found` unless the user is a member. */

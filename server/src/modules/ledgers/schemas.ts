@@ -1,6 +1,5 @@
 import { currencySchema, ledgerNameSchema } from '@daytile/domain/fields';
 import { z } from 'zod';
-import { idSchema } from './fields';
 
 const memberSchema = z
   .object({
@@ -40,17 +39,6 @@ export const ledgerListSchema = z
 export const groupInputSchema = z.object({ name: ledgerNameSchema, currency: currencySchema });
 
 export const ledgerChangesInputSchema = z.object({ name: ledgerNameSchema });
-
-const MAX_VERSION_COUNT = 1000;
-
-export const waitInputSchema = z.object({
-  versions: z
-    .record(idSchema, z.int())
-    .refine(
-      (versions) => Object.keys(versions).length <= MAX_VERSION_COUNT,
-      `must have at most ${MAX_VERSION_COUNT} entries`,
-    ),
-});
 
 export type Ledger = z.output<typeof ledgerSchema>;
 export type LedgerList = z.output<typeof ledgerListSchema>;
