@@ -53,25 +53,19 @@ export function createExpenseSearcher(
     ]),
   );
 
-  // Folding is the slowest step, so it runs on first use and once per distinct text.
-  const foldedTexts = new Map<string, string>();
+  // Folding is the slowest step, so it runs at the first query of a list of expenses.
+  const textsByExpenses = new WeakMap<readonly Expense[], string[]>();
 
-  function containsText(field: string | null, text: string): boolean {
-    if (field === null) return false;
-    let foldedField = foldedTexts.get(field);
-    if (foldedField === undefined) {
-      foldedField = foldText(field);
-      foldedTexts.set(field, foldedField);
-    }
-    return foldedField.includes(text);
+  function getFoldedTexts(expenses: readonly Expense[]): string[] {
+    const texts = textsByExpenses.get(expenses) ?? expenses.map(foldExpenseText);
+    textsByExpenses.set(expenses, texts);
+    return texts;
   }
 
-  function matchesTerm(expense: Expense, { text, decimal }: SearchTerm): boolean {
-    const hasText =
-      containsText(expense.note, text) ||
-      containsText(expense.placeLabel, text) ||
-      namesByCategoryId.get(expense.categoryId)?.includes(text);
-    if (hasText) return true;
+  function matchesTerm(expense: Expense, foldedText: string, term: SearchTerm): boolean {
+    const { text, decimal } = term;
+    if (foldedText.includes(text)) return true;
+    if (namesByCategoryId.get(expense.categoryId)?.includes(text)) return true;
     if (decimal === null) return false;
     return (
       matchesAmount(expense.amount, decimal) ||
@@ -81,10 +75,12 @@ export function createExpenseSearcher(
 
   return (expenses, query, filters) => {
     const terms = parseQuery(query, separators);
+    const texts = terms.length > 0 ? getFoldedTexts(expenses) : [];
     return expenses
       .filter(
-        (expense) =>
-          matchesFilters(expense, filters) && terms.every((term) => matchesTerm(expense, term)),
+        (expense, index) =>
+          matchesFilters(expense, filters) &&
+          terms.every((term) => matchesTerm(expense, texts[index] ?? '', term)),
       )
       .reverse();
   };
@@ -94,6 +90,11 @@ export function hasActiveFilter(filters: SearchFilters): boolean {
   return Object.values(filters).some((value) =>
     Array.isArray(value) ? value.length > 0 : value !== null,
   );
+}
+
+/** A term has no space, so none matches across the two fields. */
+function foldExpenseText({ note, placeLabel }: Expense): string {
+  return foldText(placeLabel === null ? (note ?? '') : `${note ?? ''} ${placeLabel}`);
 }
 
 function parseQuery(query: string, separators: NumberSeparators): SearchTerm[] {
