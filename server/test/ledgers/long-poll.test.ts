@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { CHANGE_CHANNEL } from '../../src/modules/changes/listener';
 import { waitForLedgerChange } from '../../src/modules/changes/long-poll';
@@ -99,6 +100,19 @@ test('includes no page of an unchanged ledger', async () => {
   });
 
   expect(ledgerUpdateSchema.parse(response.body).pages).toEqual({});
+});
+
+test('accepts the versions and cursors of 1,000 ledgers', async () => {
+  const { user, ledger } = await createPersonalFixture(server);
+  const { cursor, version } = await fetchChanges(user, ledger);
+  const ids = Array.from({ length: 1000 }, () => randomUUID());
+
+  const response = await user.post('/ledgers/wait', {
+    versions: Object.fromEntries(ids.map((id) => [id, version])),
+    cursors: Object.fromEntries(ids.map((id) => [id, cursor])),
+  });
+
+  expect(response.status).toBe(200);
 });
 
 test("answers when the user's other device creates a group", async () => {

@@ -9,6 +9,9 @@ import {
 } from './schemas';
 import { readChanges, readLedgerUpdate } from './service';
 
+/** Fits the version and cursor of as many ledgers as `waitInputSchema` accepts. */
+const MAX_WAIT_BYTES = 256 * 1024;
+
 export const changeRoutes = [
   defineRoute({
     method: 'get',
@@ -28,6 +31,7 @@ export const changeRoutes = [
     operationId: 'waitForLedgers',
     summary: 'List the ledgers as soon as their set or a version differs, else after 25 s',
     body: waitInputSchema,
+    maxBodyBytes: MAX_WAIT_BYTES,
     response: ledgerUpdateSchema,
     async handle({ dependencies, user, body, createAbortSignal }) {
       await waitForLedgerChange(dependencies, user.id, body.versions, createAbortSignal());
