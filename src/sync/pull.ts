@@ -124,7 +124,7 @@ async function fetchUpdate({ api }: AccountContext): Promise<LedgerUpdate> {
   return { ...(await readData(api.client.GET('/ledgers'))), pages: {} };
 }
 
-/** The long poll. */
+/** Sends the long poll with the stored version and cursor of each ledger. */
 export function waitForUpdate(
   { api, store }: AccountContext,
   signal: AbortSignal,

@@ -67,6 +67,15 @@ test('a late answer of a long poll does not restore the previous name of a ledge
   expect(device.personalLedger.name).toBe('New');
 });
 
+test('a late answer of a long poll with a new ledger name starts a cycle', async () => {
+  const { device, ledger } = await createSyncFixture();
+  ledger.updateDetails({ name: 'New' });
+
+  await runDelayedLongPoll(device, () => device.account.engine.runExclusive(async () => {}));
+
+  expect(device.personalLedger.name).toBe('New');
+});
+
 test('a late answer of a long poll with nothing new starts no cycle', async () => {
   const { server, device, putServerExpense } = await createSyncFixture();
   putServerExpense();

@@ -97,8 +97,8 @@ export function createSyncEngine(context: AccountContext): SyncEngine {
     const update = await waitForUpdate(context, signal);
     await runExclusive(async () => {
       if (finishedRunCount === runCountAtStart) return runCycle(update);
-      // After another run, the device can know more than `update` does. The next long poll reports
-      // any rows that it lacks, but not a name or member that changed before the rows it has.
+      // `update` can be older than the stored rows. The next poll detects missing rows by version,
+      // but the other run can have stored a version without its name or member change.
       if (!ledgerCache.hasSameDetails(update.ledgers)) await runCycle(null);
     });
   }

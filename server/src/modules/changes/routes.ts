@@ -29,7 +29,8 @@ export const changeRoutes = [
     method: 'post',
     path: '/ledgers/wait',
     operationId: 'waitForLedgers',
-    summary: 'List the ledgers as soon as their set or a version differs, else after 25 s',
+    summary:
+      'List the ledgers and their changes once the set or a version differs, else after 25 s',
     body: waitInputSchema,
     maxBodyBytes: MAX_WAIT_BYTES,
     response: ledgerUpdateSchema,

@@ -7,7 +7,7 @@ import type { User } from '../../db/schema/users';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
 import { parseInput } from '../../http/input';
-import { listMemberLedgers, lockLedgersOfMember } from '../ledgers/lock';
+import { listMemberLedgers, lockCandidateLedgers } from '../ledgers/lock';
 import { generateDerivedOccurrences } from '../recurring/generation';
 import { applyMutation } from './apply-mutation';
 import { readBatchRows } from './batch-rows';
@@ -53,7 +53,7 @@ async function applyUnderLock(
   mutations: readonly ExpenseMutation[],
   now: Date,
 ): Promise<MutationOutcome[] | undefined> {
-  const lockedLedgers = await lockLedgersOfMember(tx, user.id, ledgerIds);
+  const lockedLedgers = await lockCandidateLedgers(tx, user.id, ledgerIds);
   const batchRows = await readBatchRows(tx, user.id, lockedLedgers, mutations);
   const ledgers = listMemberLedgers(user.id, lockedLedgers, batchRows.periods);
   const outcomeLog = createOutcomeLog(user.id, batchRows.outcomes, now);

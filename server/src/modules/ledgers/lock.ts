@@ -83,8 +83,11 @@ export function lockLedgersOfParticipant(tx: Transaction, userId: string): Promi
   return lockByParticipant(tx, { userId });
 }
 
-/** A membership can end during the wait for the lock: pass the result to `listMemberLedgers`. */
-export function lockLedgersOfMember(
+/**
+ * Does not authorise `userId`, whose membership can end during the wait for the lock. Filter the
+ * result with `listMemberLedgers`, as `lockMemberLedgers` does.
+ */
+export function lockCandidateLedgers(
   tx: Transaction,
   userId: string,
   ledgerIds: Iterable<string>,
@@ -128,7 +131,7 @@ export async function lockMemberLedgers(
   userId: string,
   ledgerIds: Iterable<string>,
 ): Promise<MemberLedger[]> {
-  const locked = await lockLedgersOfMember(tx, userId, ledgerIds);
+  const locked = await lockCandidateLedgers(tx, userId, ledgerIds);
   return listMemberLedgers(userId, locked, await readPeriods(tx, locked));
 }
 
